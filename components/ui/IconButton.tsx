@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { type ColorToken, SHADOWS } from "@/constants/colors";
+import { RADII, SIZES } from "@/constants/spacing";
+import { useTheme } from "@/contexts/ThemeContext";
+
+import Icon, { type IconName } from "./Icon";
+import Touchable from "./Touchable";
+
+type Props = {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  /** "raised" is for scenery and grouped backgrounds. */
+  variant?: "plain" | "filled" | "raised";
+  color?: ColorToken;
+  size?: number;
+  isDisabled?: boolean;
+};
+
+export default function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = "plain",
+  color,
+  size = SIZES.touchTarget,
+  isDisabled = false,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      label={label}
+      onPress={() => onPress()}
+      disabled={isDisabled}
+      style={[
+        styles.button,
+        { width: size, height: size },
+        variant === "filled" && { backgroundColor: colors.controlBackground },
+        variant === "raised" && [styles.raised, { backgroundColor: colors.raisedBackground }],
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <Icon name={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: "center", justifyContent: "center", borderRadius: RADII.pill },
+  raised: { boxShadow: SHADOWS.control },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,17 @@
+import { DEV_OPTIONS, devSettings } from "./devSettings";
+import { DATA_SET_NAMES, type DataSetName } from "./sampleData/dataSets";
+
+/**
+ * Applies the dev settings in the page's query, such as `?data=sample&ownedPlan=yearly`, and
+ * returns the data set that it names. `data` is removed, so that a reload keeps what is stored.
+ */
+export function applyBrowserQuery(): DataSetName | undefined {
+  const url = new URL(window.location.href);
+  const settings = [...url.searchParams].filter(([name]) => name in DEV_OPTIONS);
+  devSettings.setState(Object.fromEntries(settings));
+  Object.assign(window, { setDevSettings: devSettings.setState });
+  const dataSetName = DATA_SET_NAMES.find((name) => name === url.searchParams.get("data"));
+  url.searchParams.delete("data");
+  window.history.replaceState(null, "", url);
+  return dataSetName;
+}

@@ -1,0 +1,47 @@
+import { devSettings } from "@/dev/devSettings";
+import type { KeyValueStorage } from "@/services/keyValueStorage";
+import type { PhotoLibrary } from "@/services/photoLibrary";
+
+import { waitFor } from "./delay";
+
+const SLOW_COPY_MS = 3000;
+
+function assertSuccess(name: "storageReads" | "storageWrites" | "photoCopy"): void {
+  if (devSettings.getState()[name] === "fail") throw new Error(`Dev setting ${name} is "fail"`);
+}
+
+export function withStorageFaults(storage: KeyValueStorage): KeyValueStorage {
+  return {
+    async getAllKeys() {
+      assertSuccess("storageReads");
+      return storage.getAllKeys();
+    },
+    async multiGet(keys) {
+      assertSuccess("storageReads");
+      return storage.multiGet(keys);
+    },
+    async multiSet(pairs) {
+      assertSuccess("storageWrites");
+      return storage.multiSet(pairs);
+    },
+    async multiRemove(keys) {
+      assertSuccess("storageWrites");
+      return storage.multiRemove(keys);
+    },
+  };
+}
+
+export function withPhotoFaults(photoLibrary: PhotoLibrary): PhotoLibrary {
+  return {
+    ...photoLibrary,
+    async pickPhotos(maxPhotoCount) {
+      if (devSettings.getState().photoAccess === "denied") return { status: "denied" };
+      return photoLibrary.pickPhotos(maxPhotoCount);
+    },
+    async createScaledCopy(uri, maxDimension) {
+      if (devSettings.getState().photoCopy === "slow") await waitFor(SLOW_COPY_MS);
+      assertSuccess("photoCopy");
+      return photoLibrary.createScaledCopy(uri, maxDimension);
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { createFakeFileStorage } from "./fakeFileStorage";
+import { createFakeKeyValueStorage } from "./fakeKeyValueStorage";
+import { createFakePhotoLibrary } from "./fakePhotoLibrary";
+
+/** Day 11 of the year, in local time. */
+export const TEST_NOW = new Date(2027, 0, 11, 9, 41);
+
+let nextId = 1;
+
+function createFakeClock() {
+  let now = TEST_NOW;
+  return {
+    getNow: () => new Date(now),
+    setNow(date) {
+      now = date;
+    },
+  };
+}
+
+export function createFakeServices(overrides = {}) {
+  return {
+    clock: createFakeClock(),
+    fileStorage: createFakeFileStorage(),
+    idGenerator: { createId: () => `id-${nextId++}` },
+    keyValueStorage: createFakeKeyValueStorage(),
+    photoLibrary: createFakePhotoLibrary(),
+    shareSheet: { shareFile: jest.fn(async () => {}) },
+    systemSettings: { openAppSettings: jest.fn(async () => {}) },
+    viewCapture: { captureView: jest.fn(async () => "file:///cache/capture.png") },
+    ...overrides,
+  };
+}

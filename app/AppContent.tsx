@@ -6,6 +6,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import ErrorBoundary from "@/components/layout/ErrorBoundary";
 import SectionGate from "@/components/layout/SectionGate";
 import DeferredLoader from "@/components/startup/DeferredLoader";
+import EntitlementRefresher from "@/components/startup/EntitlementRefresher";
+import WidgetSynchronizer from "@/components/startup/WidgetSynchronizer";
 import { useAppStore } from "@/contexts/StoreContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useBundledFonts } from "@/hooks/useBundledFonts";
@@ -36,6 +38,8 @@ export default function AppContent(): ReactElement | null {
         </SectionGate>
       </ErrorBoundary>
       <DeferredLoader />
+      <EntitlementRefresher />
+      <WidgetSynchronizer />
     </GestureHandlerRootView>
   );
 }

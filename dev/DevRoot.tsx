@@ -4,11 +4,12 @@ import { Platform } from "react-native";
 import App from "@/app/App";
 import type { Services } from "@/services/services";
 
-import { applyBrowserQuery } from "./browserControls";
+import { applyBrowserQuery, isContactSheetRequested } from "./browserControls";
 import DevMenuHost from "./DevMenuHost";
 import { createDevServices } from "./devServices";
 import PhoneFrame from "./PhoneFrame";
 import { type DataSetName, loadDataSet } from "./sampleData/dataSets";
+import WidgetContactSheet from "./WidgetContactSheet";
 
 async function startServices(): Promise<Services> {
   const dataSetName = Platform.OS === "web" ? applyBrowserQuery() : undefined;
@@ -31,6 +32,7 @@ export default function DevRoot(): ReactElement | null {
   }
 
   if (!services) return null;
+  if (Platform.OS === "web" && isContactSheetRequested()) return <WidgetContactSheet />;
   return (
     <DevMenuHost onRelaunch={relaunchApp}>
       <PhoneFrame>

@@ -15,3 +15,7 @@ export function applyBrowserQuery(): DataSetName | undefined {
   window.history.replaceState(null, "", url);
   return dataSetName;
 }
+
+export function isContactSheetRequested(): boolean {
+  return new URLSearchParams(window.location.search).has("contactSheet");
+}

@@ -11,16 +11,17 @@ export interface Section<Data, StoredRecord = unknown> {
   fromRecords(records: StoredRecord[]): Data;
 }
 
+/** Without `compareItems`, the order of the loaded items is unspecified. */
 export function defineListSection<Item>(
   recordSchema: z.ZodType<Item>,
   getGroupKey: (item: Item) => string,
-  compareItems: (first: Item, second: Item) => number,
+  compareItems?: (first: Item, second: Item) => number,
 ): Section<readonly Item[], Item> {
   return {
     recordSchema,
     getGroupKey,
     toRecords: (items) => items,
-    fromRecords: (items) => items.sort(compareItems),
+    fromRecords: (items) => (compareItems ? items.sort(compareItems) : items),
   };
 }
 

@@ -1,8 +1,15 @@
 import type { AppData, SectionName } from "@/domain/appData";
+import { compareVisionBoards, visionBoardSchema } from "@/domain/boards/visionBoard";
 import { cardStyleSchema, DEFAULT_CARD_STYLE } from "@/domain/card/cardStyle";
+import { cloudSettingsSchema, DEFAULT_CLOUD_SETTINGS } from "@/domain/cloud/cloudSettings";
 import { affirmationSchema } from "@/domain/collection/affirmation";
 import { categorySchema } from "@/domain/collection/category";
+import { journalDraftSchema } from "@/domain/journal/journalDraft";
+import { compareJournalEntries, journalEntrySchema } from "@/domain/journal/journalEntry";
 import { DEFAULT_PREFERENCES, preferencesSchema } from "@/domain/preferences/preferences";
+import { programProgressSchema } from "@/domain/programs/programProgress";
+import { savedPresetSchema } from "@/domain/widgets/savedPreset";
+import { widgetConfigSchema } from "@/domain/widgets/widgetConfig";
 
 import { defineListSection, defineSingletonSection, type Section } from "./section";
 
@@ -21,6 +28,17 @@ const SECTIONS: { [Name in SectionName]: Section<AppData[Name]> } = {
     (first, second) => first.sequenceNumber - second.sequenceNumber,
   ),
   cardStyle: defineSingletonSection(cardStyleSchema, DEFAULT_CARD_STYLE),
+  cloudSettings: defineSingletonSection(cloudSettingsSchema, DEFAULT_CLOUD_SETTINGS),
+  widgetConfigs: defineListSection(widgetConfigSchema, (config) => config.id),
+  widgetPresets: defineListSection(
+    savedPresetSchema,
+    (preset) => preset.id,
+    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
+  ),
+  journalEntries: defineListSection(journalEntrySchema, (entry) => entry.id, compareJournalEntries),
+  journalDrafts: defineListSection(journalDraftSchema, (draft) => draft.id),
+  programProgress: defineListSection(programProgressSchema, (progress) => progress.programId),
+  visionBoards: defineListSection(visionBoardSchema, (board) => board.id, compareVisionBoards),
   preferences: defineSingletonSection(preferencesSchema, DEFAULT_PREFERENCES),
 };
 

@@ -10,7 +10,13 @@ import { useTheme } from "@/contexts/ThemeContext";
 
 import type { TabParamList } from "./routes";
 
-const TAB_ICONS = { Today: "sunny", Collection: "albums" } as const;
+const TAB_ICONS = {
+  Today: "sunny",
+  Collection: "albums",
+  Practice: "leaf",
+  Journal: "book",
+  Widgets: "grid",
+} as const;
 
 /** Five labels have to fit side by side on a 360-point screen. */
 const MAX_LABEL_FONT_SCALE = 1.1;

@@ -8,6 +8,7 @@ import EmptyCard from "@/components/card/EmptyCard";
 import TodayHeader from "@/components/card/TodayHeader";
 import SectionGate from "@/components/layout/SectionGate";
 import Button from "@/components/ui/Button";
+import IconButton from "@/components/ui/IconButton";
 import { SPACING } from "@/constants/spacing";
 import { useAppStore } from "@/contexts/StoreContext";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -26,7 +27,18 @@ export default function TodayTab(): ReactElement {
       <CardBackground background={background} isShaded={isDark} />
       {/* Customize draws its preview over the same background. */}
       <View style={[styles.content, isCustomizing && styles.hidden]}>
-        <TodayHeader now={now} background={background} />
+        <TodayHeader
+          now={now}
+          background={background}
+          actions={
+            <IconButton
+              icon="settings-outline"
+              label="Settings"
+              variant="raised"
+              onPress={() => navigation.navigate("Settings")}
+            />
+          }
+        />
         {isEmpty ? (
           <View style={styles.emptyStage}>
             <EmptyCard>

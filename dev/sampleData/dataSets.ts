@@ -2,8 +2,11 @@ import { type AppData, DEFAULT_APP_DATA } from "@/domain/appData";
 import type { Services } from "@/services/services";
 import { createDatabase } from "@/storage/database";
 
+import { createSampleBoards } from "./sampleBoards";
 import { createSampleCollection } from "./sampleCollection";
+import { createSampleJournal } from "./sampleJournal";
 import type { SampleSize } from "./sampleSize";
+import { createSampleWidgets } from "./sampleWidgets";
 
 /** "fresh" is a first launch, and "empty" has only finished onboarding. */
 export const DATA_SET_NAMES = ["fresh", "empty", "sample", "extreme", "large"] as const;
@@ -11,7 +14,13 @@ export const DATA_SET_NAMES = ["fresh", "empty", "sample", "extreme", "large"] a
 export type DataSetName = (typeof DATA_SET_NAMES)[number];
 
 async function createSampleData(services: Services, size: SampleSize): Promise<Partial<AppData>> {
-  return createSampleCollection(size, services.clock.getNow());
+  const now = services.clock.getNow();
+  return {
+    ...createSampleCollection(size, now),
+    ...createSampleJournal(size, now),
+    ...createSampleWidgets(size, now),
+    ...(await createSampleBoards(size, services)),
+  };
 }
 
 export async function loadDataSet(services: Services, name: DataSetName): Promise<void> {

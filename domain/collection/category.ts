@@ -3,7 +3,7 @@ import { z } from "zod";
 import { MAX_AFFIRMATION_BYTES, MAX_CATEGORY_NAME_LENGTH } from "@/constants/limits";
 import { idSchema } from "@/domain/fieldSchemas";
 import { exceedsGraphemeLimit } from "@/utils/graphemes";
-import { exceedsUtf8Limit } from "@/utils/text";
+import { exceedsUtf8Limit, getIdentityKey } from "@/utils/text";
 
 function isValidCategoryName(name: string): boolean {
   return (
@@ -28,4 +28,20 @@ export function findCategoryName(
   categoryId: string | null,
 ): string | null {
   return categories.find((category) => category.id === categoryId)?.name ?? null;
+}
+
+/** Two category names are the same when their keys are equal. */
+export function getCategoryNameKey(name: string): string {
+  return getIdentityKey(name).toUpperCase().toLowerCase();
+}
+
+export function appendCategories(
+  categories: readonly Category[],
+  additions: readonly Pick<Category, "id" | "name">[],
+): Category[] {
+  const firstOrder = (categories.at(-1)?.order ?? -1) + 1;
+  const addedCategories = additions.map(({ id, name }, index) =>
+    categorySchema.parse({ id, name: name.trim(), order: firstOrder + index }),
+  );
+  return [...categories, ...addedCategories];
 }

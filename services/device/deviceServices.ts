@@ -1,23 +1,43 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
+import { getNetworkStateAsync } from "expo-network";
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, getItemAsync, setItemAsync } from "expo-secure-store";
 import { shareAsync } from "expo-sharing";
 import { captureRef } from "react-native-view-shot";
 
+import type { Clock } from "@/services/clock";
+import type { NetworkStatus } from "@/services/networkStatus";
 import type { Services } from "@/services/services";
 
+import { createDeviceBilling } from "./deviceBilling";
+import { createDeviceDocumentPicker } from "./deviceDocumentPicker";
 import { createDeviceFileStorage } from "./deviceFileStorage";
 import { createDevicePhotoLibrary } from "./devicePhotoLibrary";
+import { createDeviceWidgetBridge } from "./deviceWidgetBridge";
 
 export function createDeviceServices(): Services {
+  const clock: Clock = { getNow: () => new Date() };
+  const networkStatus: NetworkStatus = {
+    isOnline: async () => (await getNetworkStateAsync()).isInternetReachable !== false,
+  };
   return {
-    clock: { getNow: () => new Date() },
+    billing: createDeviceBilling({ clock, networkStatus }),
+    clock,
+    documentPicker: createDeviceDocumentPicker(),
     fileStorage: createDeviceFileStorage(),
     idGenerator: { createId: randomUUID },
     keyValueStorage: AsyncStorage,
+    networkStatus,
     photoLibrary: createDevicePhotoLibrary(),
+    secureStorage: {
+      getItem: (key) => getItemAsync(key),
+      setItem: (key, value) =>
+        setItemAsync(key, value, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
+    },
     shareSheet: { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) },
     systemSettings: { openAppSettings: openSettings },
     viewCapture: { captureView: (view) => captureRef(view, { format: "png" }) },
+    widgetBridge: createDeviceWidgetBridge(),
   };
 }

@@ -1,6 +1,9 @@
+import { createFakeBillingServices } from "./fakeBillingServices";
+import { createFakeDocumentPicker } from "./fakeDocumentPicker";
 import { createFakeFileStorage } from "./fakeFileStorage";
 import { createFakeKeyValueStorage } from "./fakeKeyValueStorage";
 import { createFakePhotoLibrary } from "./fakePhotoLibrary";
+import { createFakeWidgetBridge } from "./fakeWidgetBridge";
 
 /** Day 11 of the year, in local time. */
 export const TEST_NOW = new Date(2027, 0, 11, 9, 41);
@@ -18,8 +21,11 @@ function createFakeClock() {
 }
 
 export function createFakeServices(overrides = {}) {
+  const clock = createFakeClock();
   return {
-    clock: createFakeClock(),
+    ...createFakeBillingServices(clock),
+    clock,
+    documentPicker: createFakeDocumentPicker(),
     fileStorage: createFakeFileStorage(),
     idGenerator: { createId: () => `id-${nextId++}` },
     keyValueStorage: createFakeKeyValueStorage(),
@@ -27,6 +33,7 @@ export function createFakeServices(overrides = {}) {
     shareSheet: { shareFile: jest.fn(async () => {}) },
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
     viewCapture: { captureView: jest.fn(async () => "file:///cache/capture.png") },
+    widgetBridge: createFakeWidgetBridge(),
     ...overrides,
   };
 }

@@ -1,0 +1,3 @@
+export default function CloudScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function JournalEntryScreen(): null {
+  return null;
+}

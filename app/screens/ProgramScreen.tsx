@@ -1,0 +1,3 @@
+export default function ProgramScreen(): null {
+  return null;
+}

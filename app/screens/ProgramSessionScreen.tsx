@@ -1,0 +1,3 @@
+export default function ProgramSessionScreen(): null {
+  return null;
+}

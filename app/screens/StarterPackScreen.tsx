@@ -1,0 +1,3 @@
+export default function StarterPackScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function StarterPacksScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function WidgetBuilderScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function WidgetGuideScreen(): null {
+  return null;
+}

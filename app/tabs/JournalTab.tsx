@@ -1,0 +1,3 @@
+export default function JournalTab(): null {
+  return null;
+}

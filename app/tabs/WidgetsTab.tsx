@@ -1,0 +1,3 @@
+export default function WidgetsTab(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function BoardShelf(): null {
+  return null;
+}

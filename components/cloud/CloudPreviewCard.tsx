@@ -1,0 +1,3 @@
+export default function CloudPreviewCard(): null {
+  return null;
+}

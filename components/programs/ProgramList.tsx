@@ -1,0 +1,3 @@
+export default function ProgramList(): null {
+  return null;
+}

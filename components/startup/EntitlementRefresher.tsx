@@ -1,0 +1,3 @@
+export default function EntitlementRefresher(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function WidgetSynchronizer(): null {
+  return null;
+}

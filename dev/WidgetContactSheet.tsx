@@ -1,0 +1,3 @@
+export default function WidgetContactSheet(): null {
+  return null;
+}

@@ -1,0 +1,52 @@
+import { z } from "zod";
+
+import { idSchema } from "@/domain/fieldSchemas";
+
+import type { Affirmation } from "./affirmation";
+import { type Category, findCategoryName } from "./category";
+
+export const sourceFilterSchema = z.discriminatedUnion("type", [
+  z.object({ type: z.literal("all") }),
+  z.object({ type: z.literal("favorites") }),
+  z.object({ type: z.literal("category"), categoryId: idSchema }),
+]);
+
+export type SourceFilter = z.infer<typeof sourceFilterSchema>;
+
+export const ALL_SOURCE: SourceFilter = { type: "all" };
+
+export function matchesSource(affirmation: Affirmation, source: SourceFilter): boolean {
+  if (source.type === "category") return affirmation.categoryId === source.categoryId;
+  return source.type === "all" || affirmation.isFavorite;
+}
+
+export function filterBySource(
+  affirmations: readonly Affirmation[],
+  source: SourceFilter,
+): readonly Affirmation[] {
+  if (source.type === "all") return affirmations;
+  return affirmations.filter((affirmation) => matchesSource(affirmation, source));
+}
+
+/** Returns `source`, or all affirmations if it names a category that no longer exists. */
+export function resolveSource(source: SourceFilter, categories: readonly Category[]): SourceFilter {
+  const isMissing =
+    source.type === "category" && findCategoryName(categories, source.categoryId) === null;
+  return isMissing ? ALL_SOURCE : source;
+}
+
+/** Returns "all", "favorites" or the category id, which is the form that widget configs store. */
+export function getSourceKey(source: SourceFilter): string {
+  return source.type === "category" ? source.categoryId : source.type;
+}
+
+export function parseSourceKey(sourceKey: string): SourceFilter {
+  if (sourceKey === "all" || sourceKey === "favorites") return { type: sourceKey };
+  return { type: "category", categoryId: sourceKey };
+}
+
+export function getSourceLabel(source: SourceFilter, categories: readonly Category[]): string {
+  if (source.type === "favorites") return "Favorites";
+  const categoryId = source.type === "category" ? source.categoryId : null;
+  return findCategoryName(categories, categoryId) ?? "All affirmations";
+}

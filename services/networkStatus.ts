@@ -1,0 +1,4 @@
+export interface NetworkStatus {
+  /** Reads the system's connectivity flag. It makes no request. */
+  isOnline(): Promise<boolean>;
+}

@@ -1,0 +1,7 @@
+import type { SliceContext } from "./appState";
+
+export type CloudSlice = object;
+
+export function createCloudSlice(_context: SliceContext): CloudSlice {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeBillingServices(_clock) {
+  return { billing: {}, networkStatus: {}, secureStorage: {} };
+}

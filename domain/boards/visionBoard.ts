@@ -1,29 +1,83 @@
 import { z } from "zod";
 
-import { dateTimeSchema, idSchema, photoFileNameSchema } from "@/domain/fieldSchemas";
+import {
+  BOARD_COLORS,
+  MAX_BOARD_BYTES,
+  MAX_BOARD_NAME_LENGTH,
+  MAX_TILE_TEXT_LENGTH,
+  PHOTO_FRAMES,
+  TILE_COLORS,
+} from "@/constants/boards";
+import { SERIF_FONTS } from "@/constants/fonts";
+import {
+  dateTimeSchema,
+  hexColorSchema,
+  idSchema,
+  photoFileNameSchema,
+} from "@/domain/fieldSchemas";
+import { exceedsGraphemeLimit } from "@/utils/graphemes";
+import { exceedsUtf8Limit } from "@/utils/text";
 
 const tileSchema = z.object({
   id: idSchema,
   kind: z.enum(["text", "image"]),
-  text: z.string().nullable(),
+  text: z
+    .string()
+    .refine((text) => !exceedsGraphemeLimit(text, MAX_TILE_TEXT_LENGTH), {
+      error: `Invalid text: expected at most ${MAX_TILE_TEXT_LENGTH} characters`,
+    })
+    .nullable(),
   imagePath: photoFileNameSchema.nullable(),
+  /** The rectangle before rotation, in board units from the top left corner. */
   x: z.number(),
   y: z.number(),
   w: z.number(),
   h: z.number(),
+  /** Degrees clockwise around the center. */
   rotation: z.number(),
   z: z.int(),
+  font: z.enum(SERIF_FONTS).default("serifB"),
+  isItalic: z.boolean().default(true),
+  /** The background of a text tile when `isFilled`, otherwise the color of its text. */
+  color: hexColorSchema.default(TILE_COLORS[0].color),
+  isFilled: z.boolean().default(true),
+  frame: z.enum(PHOTO_FRAMES).default("border"),
 });
 
-export const visionBoardSchema = z.object({
+export type Tile = z.infer<typeof tileSchema>;
+
+function isValidBoardName(name: string): boolean {
+  return name.trim() !== "" && !exceedsGraphemeLimit(name, MAX_BOARD_NAME_LENGTH);
+}
+
+function hasUniqueIds(tiles: readonly Tile[]): boolean {
+  return new Set(tiles.map((tile) => tile.id)).size === tiles.length;
+}
+
+const boardFieldsSchema = z.object({
   id: idSchema,
-  name: z.string(),
-  tiles: z.array(tileSchema),
+  name: z.string().refine(isValidBoardName, {
+    error: `Invalid name: expected 1 to ${MAX_BOARD_NAME_LENGTH} characters`,
+  }),
+  tiles: z.array(tileSchema).refine(hasUniqueIds, { error: "Invalid tiles: expected unique ids" }),
+  backgroundColor: hexColorSchema.default(BOARD_COLORS[0].color),
+  createdAt: dateTimeSchema.default(new Date(0).toISOString()),
   updatedAt: dateTimeSchema,
 });
 
-export type VisionBoard = z.infer<typeof visionBoardSchema>;
+export type VisionBoard = z.infer<typeof boardFieldsSchema>;
 
+export function exceedsBoardSizeLimit(board: VisionBoard): boolean {
+  return exceedsUtf8Limit(JSON.stringify(board), MAX_BOARD_BYTES);
+}
+
+export const visionBoardSchema = boardFieldsSchema.refine(
+  (board) => !exceedsBoardSizeLimit(board),
+  { error: `Invalid board: expected at most ${MAX_BOARD_BYTES} bytes of JSON` },
+);
+
+/** Oldest first, so that an edit does not move a board. */
 export function compareVisionBoards(first: VisionBoard, second: VisionBoard): number {
-  return Date.parse(second.updatedAt) - Date.parse(first.updatedAt);
+  const timeDifference = Date.parse(first.createdAt) - Date.parse(second.createdAt);
+  return timeDifference || Number(first.id > second.id) - Number(first.id < second.id);
 }

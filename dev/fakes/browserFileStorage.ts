@@ -4,6 +4,14 @@ import type { FileStorage } from "@/services/fileStorage";
 
 import { createMemoryFileStorage, type FileBytes } from "./memoryFileStorage";
 
+async function downloadBytes(fileName: string, bytes: FileBytes): Promise<boolean> {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(new Blob([bytes]));
+  link.download = fileName;
+  link.click();
+  return true;
+}
+
 /** Keeps files in memory, mirrors them to IndexedDB and serves them as object URLs. */
 export async function createBrowserFileStorage(): Promise<FileStorage> {
   const store = createStore("mornleaf-files", "files");
@@ -17,6 +25,7 @@ export async function createBrowserFileStorage(): Promise<FileStorage> {
       return url;
     },
     readUri: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+    exportFile: downloadBytes,
     onChange(path) {
       objectUrls.delete(path);
       void (files.has(path) ? set(path, files.get(path), store) : del(path, store));

@@ -1,10 +1,28 @@
 import { z } from "zod";
 
+import { MAX_AFFIRMATION_BYTES } from "@/constants/limits";
+import { MAX_PRESET_NAME_LENGTH } from "@/constants/widgetLimits";
 import { dateTimeSchema, idSchema } from "@/domain/fieldSchemas";
+import { exceedsGraphemeLimit } from "@/utils/graphemes";
+import { exceedsUtf8Limit } from "@/utils/text";
 
+import { widgetDesignSchema } from "./widgetDesign";
+
+function isValidPresetName(name: string): boolean {
+  return (
+    name.trim() !== "" &&
+    !exceedsGraphemeLimit(name, MAX_PRESET_NAME_LENGTH) &&
+    !exceedsUtf8Limit(name, MAX_AFFIRMATION_BYTES)
+  );
+}
+
+/** A Home Screen design that the user named. Names need not be unique. */
 export const savedPresetSchema = z.object({
   id: idSchema,
-  name: z.string(),
+  name: z.string().refine(isValidPresetName, {
+    error: `Invalid name: expected 1 to ${MAX_PRESET_NAME_LENGTH} characters`,
+  }),
+  design: widgetDesignSchema,
   createdAt: dateTimeSchema,
 });
 

@@ -2,15 +2,50 @@ import { z } from "zod";
 
 import { idSchema } from "@/domain/fieldSchemas";
 
-import { WIDGET_SLOT_IDS } from "./widgetSlots";
+import { DEFAULT_WIDGET_DESIGN, isSameDesign, widgetDesignSchema } from "./widgetDesign";
+import { WIDGET_KINDS, WIDGET_SLOT_IDS, WIDGET_SLOTS, type WidgetSlotId } from "./widgetSlots";
 
 /** A slot without a stored config uses its default. */
-export const widgetConfigSchema = z.object({
-  id: z.enum(WIDGET_SLOT_IDS),
-  /** The pinned affirmation, or null to rotate. */
-  affirmationId: idSchema.nullable(),
-  /** "all", "favorites" or a category id. */
-  rotateFrom: idSchema,
-});
+export const widgetConfigSchema = widgetDesignSchema
+  .extend({
+    id: z.enum(WIDGET_SLOT_IDS),
+    kind: z.enum(WIDGET_KINDS),
+    slot: z.int(),
+    /** The pinned affirmation, or null to rotate. */
+    affirmationId: idSchema.nullable(),
+    /** "all", "favorites" or a category id. */
+    rotateFrom: idSchema,
+    /** True when the slot or its design takes effect only with premium. */
+    premiumOnly: z.boolean(),
+  })
+  .refine(
+    ({ id, kind, slot }) => WIDGET_SLOTS[id].kind === kind && WIDGET_SLOTS[id].slot === slot,
+    {
+      error: "Invalid kind or slot: expected the values of the slot that id names",
+    },
+  );
 
 export type WidgetConfig = z.infer<typeof widgetConfigSchema>;
+
+export type WidgetConfigChanges = Partial<
+  Omit<WidgetConfig, "id" | "kind" | "slot" | "premiumOnly">
+>;
+
+/** Returns the default config of `slotId` with `changes` applied. */
+export function createWidgetConfig(
+  slotId: WidgetSlotId,
+  changes: WidgetConfigChanges = {},
+): WidgetConfig {
+  const { kind, slot, freeSourceSlotId } = WIDGET_SLOTS[slotId];
+  const fields = { ...DEFAULT_WIDGET_DESIGN, affirmationId: null, rotateFrom: "all", ...changes };
+  const premiumOnly = freeSourceSlotId === null || !isSameDesign(fields, DEFAULT_WIDGET_DESIGN);
+  return widgetConfigSchema.parse({ ...fields, id: slotId, kind, slot, premiumOnly });
+}
+
+export function isDefaultWidgetConfig(config: WidgetConfig): boolean {
+  return (
+    config.affirmationId === null &&
+    config.rotateFrom === "all" &&
+    isSameDesign(config, DEFAULT_WIDGET_DESIGN)
+  );
+}

@@ -11,3 +11,32 @@ export const WIDGET_SLOT_IDS = [
 ] as const;
 
 export type WidgetSlotId = (typeof WIDGET_SLOT_IDS)[number];
+
+export const WIDGET_KINDS = [
+  "home-small",
+  "home-medium",
+  "lock-rect",
+  "lock-inline",
+  "lock-small",
+] as const;
+
+export type WidgetKind = (typeof WIDGET_KINDS)[number];
+
+interface WidgetSlot {
+  kind: WidgetKind;
+  /** The 1-based number of the slot among those of its kind. */
+  slot: number;
+  /** The slot whose source this one uses without premium, or null if it is locked. */
+  freeSourceSlotId: WidgetSlotId | null;
+}
+
+export const WIDGET_SLOTS: Record<WidgetSlotId, WidgetSlot> = {
+  "home-small": { kind: "home-small", slot: 1, freeSourceSlotId: "home-small" },
+  "home-medium": { kind: "home-medium", slot: 1, freeSourceSlotId: "home-small" },
+  "lock-inline": { kind: "lock-inline", slot: 1, freeSourceSlotId: "lock-small-1" },
+  "lock-rect": { kind: "lock-rect", slot: 1, freeSourceSlotId: "lock-small-1" },
+  "lock-small-1": { kind: "lock-small", slot: 1, freeSourceSlotId: "lock-small-1" },
+  "lock-small-2": { kind: "lock-small", slot: 2, freeSourceSlotId: null },
+  "lock-small-3": { kind: "lock-small", slot: 3, freeSourceSlotId: null },
+  "lock-small-4": { kind: "lock-small", slot: 4, freeSourceSlotId: null },
+};

@@ -1,0 +1,1 @@
+export const DEFAULT_WIDGET_COLORS = ["#FCE3C8", "#F4B5A6", "#D9A7C7"];

@@ -1,0 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+
+import { useAppStore } from "@/contexts/StoreContext";
+import { useWidgetLink } from "@/hooks/useWidgetLink";
+
+/** Opens what a widget tap names. It mounts with the tabs, so a tap waits for onboarding. */
+export default function WidgetLinkHandler(): null {
+  const navigation = useNavigation();
+  const link = useWidgetLink();
+  const showOnCard = useAppStore((state) => state.showOnCard);
+
+  useEffect(() => {
+    if (!link) return;
+    if (link.target === "affirmation") showOnCard(link.affirmationId);
+    if (link.target === "premium") navigation.navigate("Paywall");
+    else navigation.navigate("Tabs", { screen: "Today" }, { pop: true });
+  }, [link, navigation, showOnCard]);
+
+  return null;
+}

@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import { type AppData, type SectionName, STARTUP_SECTION_NAMES } from "@/domain/appData";
 import type { KeyValueStorage } from "@/services/keyValueStorage";
 import { splitIntoBatches } from "@/utils/arrays";
@@ -38,6 +40,8 @@ export async function readSection<Name extends SectionName>(
   name: Name,
 ): Promise<SectionContent<AppData[Name]>> {
   const section = getSection(name);
+  // A compiled schema validates several times faster on an engine without a JIT.
+  const recordSchema = z.compile(section.recordSchema);
   const generation = await readGeneration(storage);
   const prefix = getSectionPrefix(generation, name);
   const keys = (await listGroupKeys(storage, generation, name)).map((key) => prefix + key);
@@ -46,7 +50,7 @@ export async function readSection<Name extends SectionName>(
   for (const batch of splitIntoBatches(keys, READ_BATCH_SIZE)) {
     for (const [key, value] of await storage.multiGet(batch)) {
       if (value === null) continue;
-      const group = parseGroup(section.recordSchema, value);
+      const group = parseGroup(recordSchema, value);
       const groupKey = key.slice(prefix.length);
       records.push(...group.records);
       invalidRecords.push(...group.invalidValues.map((json) => ({ groupKey, json })));

@@ -4,6 +4,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import App from "@/app/App";
 
+import { findUnlabeledPressables } from "./accessibilityAudit";
 import { createServicesWithData } from "./stores";
 
 const PHONE_METRICS = {
@@ -44,9 +45,11 @@ export async function restartApp(services) {
   await renderApp(services);
 }
 
+/** Also fails if the resulting screen has a pressable without a role and a label. */
 export async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
   await flushEffects();
+  expect(findUnlabeledPressables()).toEqual([]);
 }
 
 export function pressButton(name) {

@@ -1,0 +1,20 @@
+import { render } from "@testing-library/react-native";
+import { Pressable } from "react-native";
+
+import { findUnlabeledPressables } from "@/test/helpers/accessibilityAudit";
+import { createAffirmations } from "@/test/helpers/records";
+import { openTab, renderAppWithData } from "@/test/helpers/renderApp";
+
+test("the audit reports a pressable without a label", () => {
+  render(<Pressable role="button" onPress={() => {}} />);
+  expect(findUnlabeledPressables()).toHaveLength(1);
+});
+
+test.each(["Today", "Collection", "Practice", "Journal", "Widgets"])(
+  "every pressable on the %s tab has a role and a label",
+  async (tabName) => {
+    await renderAppWithData({ affirmations: createAffirmations(["I am calm"]) });
+    await openTab(tabName);
+    expect(findUnlabeledPressables()).toEqual([]);
+  },
+);

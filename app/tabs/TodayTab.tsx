@@ -46,6 +46,11 @@ export default function TodayTab(): ReactElement {
                 label="Add an affirmation"
                 onPress={() => navigation.navigate("AffirmationEditor")}
               />
+              <Button
+                label="Browse starter packs"
+                variant="tinted"
+                onPress={() => navigation.navigate("StarterPacks")}
+              />
             </EmptyCard>
           </View>
         ) : (

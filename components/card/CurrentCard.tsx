@@ -1,10 +1,7 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import FavoriteButton from "@/components/collection/FavoriteButton";
-import Button from "@/components/ui/Button";
-import IconButton from "@/components/ui/IconButton";
-import { SIZES, SPACING } from "@/constants/spacing";
+import { SPACING } from "@/constants/spacing";
 import { useAppStore } from "@/contexts/StoreContext";
 import { getCardLayout } from "@/domain/card/cardLayout";
 import { getCurrentCardIndex } from "@/domain/card/cardSelection";
@@ -13,9 +10,10 @@ import { findCategoryName } from "@/domain/collection/category";
 import { useElementSize } from "@/hooks/useElementSize";
 import { formatNumber } from "@/utils/text";
 
+import CardActions from "./CardActions";
 import CardDeck from "./CardDeck";
+import CardShortcut from "./CardShortcut";
 import CustomizeSheet from "./CustomizeSheet";
-import ShareCardSheet from "./ShareCardSheet";
 
 type Props = {
   now: Date;
@@ -33,9 +31,7 @@ export default function CurrentCard({
   const categories = useAppStore((state) => state.categories);
   const cardStyle = useAppStore((state) => state.cardStyle);
   const showAdjacentCard = useAppStore((state) => state.showAdjacentCard);
-  const showDailyCard = useAppStore((state) => state.showDailyCard);
   const [stageSize, handleStageLayout] = useElementSize();
-  const [isSharing, setIsSharing] = useState(false);
 
   const cardIndex = getCurrentCardIndex(affirmations, cardStyle, now);
   const affirmation = affirmations[cardIndex];
@@ -47,17 +43,7 @@ export default function CurrentCard({
 
   return (
     <>
-      <View style={styles.topAction}>
-        {!isDailyCard && (
-          <Button
-            label="Back to today’s card"
-            icon="sunny-outline"
-            variant="raised"
-            isCompact
-            onPress={showDailyCard}
-          />
-        )}
-      </View>
+      <CardShortcut isDailyCard={isDailyCard} />
       <View onLayout={handleStageLayout} style={styles.stage}>
         {stageSize && (
           <View style={styles.deck}>
@@ -72,24 +58,7 @@ export default function CurrentCard({
           </View>
         )}
       </View>
-      <View style={styles.actions}>
-        <FavoriteButton affirmation={affirmation} variant="raised" size={SIZES.control} />
-        <Button
-          label="Customize"
-          icon="color-palette-outline"
-          variant="raised"
-          isCompact
-          onPress={() => onCustomizingChange(true)}
-          style={styles.customize}
-        />
-        <IconButton
-          icon="share-outline"
-          label="Share card"
-          variant="raised"
-          size={SIZES.control}
-          onPress={() => setIsSharing(true)}
-        />
-      </View>
+      <CardActions affirmation={affirmation} onCustomize={() => onCustomizingChange(true)} />
       {isCustomizing && stageSize && (
         <CustomizeSheet
           text={text}
@@ -98,13 +67,11 @@ export default function CurrentCard({
           onClose={() => onCustomizingChange(false)}
         />
       )}
-      {isSharing && <ShareCardSheet text={text} onClose={() => setIsSharing(false)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  topAction: { alignItems: "center", justifyContent: "center", height: SIZES.header },
   stage: {
     flex: 1,
     alignItems: "center",
@@ -112,12 +79,4 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.screen,
   },
   deck: { position: "absolute" },
-  actions: {
-    flexDirection: "row",
-    justifyContent: "center",
-    gap: SPACING.sm,
-    paddingTop: SPACING.xl,
-    paddingBottom: SPACING.screen,
-  },
-  customize: { minHeight: SIZES.control, paddingHorizontal: SPACING.screen },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -16,6 +17,7 @@ import { ONBOARDING_SLIDES } from "./onboardingSlides";
 type Props = { onFinish: () => void };
 
 export default function IntroSlides({ onFinish }: Props): ReactElement {
+  const navigation = useNavigation();
   const { colors } = useTheme();
   const [slideIndex, setSlideIndex] = useState(0);
   const slide = ONBOARDING_SLIDES[slideIndex];
@@ -64,6 +66,12 @@ export default function IntroSlides({ onFinish }: Props): ReactElement {
           ))}
         </View>
         <Button label="Continue" onPress={() => stepSlide(1)} />
+        <Button
+          label="Restore from backup"
+          variant="plain"
+          isCompact
+          onPress={() => navigation.navigate("Restore")}
+        />
       </View>
     </PageLayout>
   );
@@ -72,7 +80,7 @@ export default function IntroSlides({ onFinish }: Props): ReactElement {
 const styles = StyleSheet.create({
   mark: { paddingLeft: SPACING.sm },
   slide: { flex: 1 },
-  footer: { gap: SPACING.xs, padding: SPACING.screen, paddingBottom: SPACING.md },
+  footer: { gap: SPACING.xs, padding: SPACING.screen, paddingBottom: SPACING.xs },
   dots: { flexDirection: "row", justifyContent: "center", gap: 6, marginBottom: SPACING.lg },
   dot: { width: 8, height: 8, borderRadius: RADII.pill },
 });

@@ -1,6 +1,9 @@
+import { devSettings } from "@/dev/devSettings";
 import type { Clock } from "@/services/clock";
 import type { Services } from "@/services/services";
 
-export function createDevBillingServices(_clock: Clock): Partial<Services> {
-  return {};
+import { createFakeBilling } from "./fakeBilling";
+
+export function createDevBillingServices(clock: Clock): Partial<Services> {
+  return createFakeBilling(clock, devSettings);
 }

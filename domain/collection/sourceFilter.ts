@@ -50,3 +50,23 @@ export function getSourceLabel(source: SourceFilter, categories: readonly Catego
   const categoryId = source.type === "category" ? source.categoryId : null;
   return findCategoryName(categories, categoryId) ?? "All affirmations";
 }
+
+/** Returns all, favorites and then each category, which is the order of chips and source lists. */
+export function listSources(categories: readonly Category[]): SourceFilter[] {
+  const categorySources = categories.map(({ id }) => ({
+    type: "category" as const,
+    categoryId: id,
+  }));
+  return [ALL_SOURCE, { type: "favorites" }, ...categorySources];
+}
+
+/** Returns the size of each source by its `getSourceKey`. An empty category has no entry. */
+export function countBySource(affirmations: readonly Affirmation[]): ReadonlyMap<string, number> {
+  const counts = new Map<string, number>();
+  let favoriteCount = 0;
+  for (const { categoryId, isFavorite } of affirmations) {
+    if (isFavorite) favoriteCount += 1;
+    if (categoryId !== null) counts.set(categoryId, (counts.get(categoryId) ?? 0) + 1);
+  }
+  return counts.set("all", affirmations.length).set("favorites", favoriteCount);
+}

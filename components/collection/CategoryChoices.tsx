@@ -1,0 +1,36 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import Chip from "@/components/ui/Chip";
+import { SPACING } from "@/constants/spacing";
+import { useAppStore } from "@/contexts/StoreContext";
+
+import CategoryNameDialog from "./CategoryNameDialog";
+
+type Props = {
+  /** Null is uncategorized, and undefined selects no chip. */
+  categoryId: string | null | undefined;
+  onChange: (categoryId: string | null) => void;
+};
+
+/** A chip for each category, and one that creates a category and selects it. */
+export default function CategoryChoices({ categoryId, onChange }: Props): ReactElement {
+  const categories = useAppStore((state) => state.categories);
+  const [isCreating, setIsCreating] = useState(false);
+  return (
+    <View role="radiogroup" aria-label="Category" style={styles.chips}>
+      <Chip label="Uncategorized" isSelected={categoryId === null} onPress={() => onChange(null)} />
+      {categories.map(({ id, name }) => (
+        <Chip key={id} label={name} isSelected={id === categoryId} onPress={() => onChange(id)} />
+      ))}
+      <Chip label="New category" icon="add" onPress={() => setIsCreating(true)} />
+      {isCreating && (
+        <CategoryNameDialog onCreate={onChange} onClose={() => setIsCreating(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+});

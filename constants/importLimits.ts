@@ -1,0 +1,3 @@
+export const MAX_IMPORT_ROW_COUNT = 500;
+export const MAX_IMPORT_MEGABYTES = 5;
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;

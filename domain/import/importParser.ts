@@ -1,0 +1,112 @@
+import { MAX_IMPORT_ROW_COUNT } from "@/constants/importLimits";
+
+import {
+  hasContent,
+  type ImportRow,
+  type LimitedRows,
+  limitRows,
+  normalizeLineBreaks,
+  readContentLines,
+  sanitizeText,
+} from "./importRows";
+import { isHeadingLine, parseLine, removeEnclosingQuotes } from "./lineSyntax";
+import { readRecords } from "./tableRecords";
+import {
+  detectDelimiter,
+  findColumns,
+  findHeaderIndex,
+  MAX_HEADER_RECORD_COUNT,
+  type TableColumns,
+} from "./tableStructure";
+
+/** Excel's optional first line, which names the delimiter. */
+const DELIMITER_DIRECTIVE = /^sep=[,;\t](?=\n)/i;
+
+export interface ParsedImport extends LimitedRows {
+  /** The lines after the first `MAX_IMPORT_ROW_COUNT` rows. */
+  droppedLineCount: number;
+  /** Markdown headings, title rows, and table rows whose text cell is empty. */
+  skippedLineCount: number;
+  /** True when a table has no header, and its second column was taken as the category. */
+  hasInferredCategories: boolean;
+  /** The 1-based line at which a table has a malformed quoted cell. `rows` ends before it. */
+  quoteErrorLineNumber: number | null;
+}
+
+function readCell(cell = ""): string {
+  const text = sanitizeText(cell);
+  // A space before the opening quote hides a quoted cell from the CSV parser.
+  return cell.startsWith(' "') ? removeEnclosingQuotes(text) : text;
+}
+
+/** Cells beyond the header's length come from unquoted punctuation, and rejoin the text cell. */
+function readRow(record: readonly string[], columns: TableColumns, delimiter: string): ImportRow {
+  const { textIndex, categoryIndex, headerLength } = columns;
+  let textEndIndex = textIndex + 1;
+  const maxEndIndex = textEndIndex + record.length - (headerLength ?? record.length);
+  while (textEndIndex < maxEndIndex && record[textEndIndex]?.startsWith(" ")) textEndIndex += 1;
+  const categoryOffset = categoryIndex > textIndex ? textEndIndex - textIndex - 1 : 0;
+  return {
+    text: readCell(record.slice(textIndex, textEndIndex).join(delimiter)),
+    categoryName: readCell(record[categoryIndex + categoryOffset]),
+  };
+}
+
+function countContentLines(text: string): number {
+  const lines = readContentLines(text);
+  let lineCount = 0;
+  while (!lines.next().done) lineCount += 1;
+  return lineCount;
+}
+
+/** Reads a comma, semicolon or tab separated table with a text and an optional category column. */
+export function parseImportTable(text: string): ParsedImport {
+  const tableText = normalizeLineBreaks(text)
+    .replace(/^\uFEFF+/, "")
+    .replace(DELIMITER_DIRECTIVE, "");
+  const delimiter = detectDelimiter(tableText);
+  const maxRecordCount = MAX_HEADER_RECORD_COUNT + MAX_IMPORT_ROW_COUNT;
+  const { records, endOffset, hasQuoteError } = readRecords(tableText, delimiter, maxRecordCount);
+  const columns = findColumns(records);
+  const rows = records
+    .slice(columns.firstDataIndex)
+    .map((record) => readRow(record, columns, delimiter))
+    .filter((row) => hasContent(row.text));
+  const headerCount = Math.min(columns.firstDataIndex, 1);
+  const surplusRowCount = Math.max(0, rows.length - MAX_IMPORT_ROW_COUNT);
+  return {
+    ...limitRows(rows.slice(0, MAX_IMPORT_ROW_COUNT)),
+    droppedLineCount: surplusRowCount + countContentLines(tableText.slice(endOffset)),
+    skippedLineCount: records.length - headerCount - rows.length,
+    hasInferredCategories: columns.headerLength === null && columns.categoryIndex >= 0,
+    quoteErrorLineNumber: hasQuoteError ? tableText.slice(0, endOffset).split("\n").length : null,
+  };
+}
+
+/** Reads one affirmation per line. Cells pasted with their header row are read as a table. */
+export function parseImportLines(text: string): ParsedImport {
+  const normalizedText = normalizeLineBreaks(text);
+  const [firstLine = ""] = readContentLines(normalizedText);
+  if (findHeaderIndex([firstLine.split("\t")]) === 0) return parseImportTable(text);
+
+  const rows: ImportRow[] = [];
+  let droppedLineCount = 0;
+  let skippedLineCount = 0;
+  for (const line of readContentLines(normalizedText)) {
+    if (rows.length === MAX_IMPORT_ROW_COUNT) {
+      droppedLineCount += 1;
+    } else if (isHeadingLine(line)) {
+      skippedLineCount += 1;
+    } else {
+      const row = parseLine(line);
+      if (row) rows.push(row);
+    }
+  }
+  return {
+    ...limitRows(rows),
+    droppedLineCount,
+    skippedLineCount,
+    hasInferredCategories: false,
+    quoteErrorLineNumber: null,
+  };
+}

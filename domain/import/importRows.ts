@@ -1,0 +1,71 @@
+import {
+  MAX_AFFIRMATION_BYTES,
+  MAX_AFFIRMATION_LENGTH,
+  MAX_CATEGORY_NAME_LENGTH,
+} from "@/constants/limits";
+import { splitGraphemes, truncateGraphemes } from "@/utils/graphemes";
+import { exceedsUtf8Limit, getUtf8Size } from "@/utils/text";
+
+export interface ImportRow {
+  text: string;
+  categoryName: string | null;
+}
+
+/** Control characters other than tab and line feed, byte order marks and lone surrogates. */
+const INVALID_CHARACTERS = /[\0-\x08\x0B-\x1F\x7F-\x9F\uFEFF\p{Cs}]/gu;
+
+/** Matches unless the text is only whitespace, invisible characters, separators or a rule. */
+const CONTENT_PATTERN = /[^\s\0-\x1F\u200B-\u200F\u2060,;"*_=–—-]/;
+
+export function hasContent(text: string): boolean {
+  return CONTENT_PATTERN.test(text);
+}
+
+export function normalizeLineBreaks(text: string): string {
+  return text.replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, "\n");
+}
+
+export function sanitizeText(text: string): string {
+  return text.replace(INVALID_CHARACTERS, "").trim();
+}
+
+/** Yields the lines of `text` that have content, one at a time. Line breaks must be "\n". */
+export function* readContentLines(text: string): Generator<string> {
+  for (const [line] of text.matchAll(/[^\n]+/g)) {
+    if (hasContent(line)) yield line;
+  }
+}
+
+/** Returns the whole graphemes of `text` within both `maxLength` and `MAX_AFFIRMATION_BYTES`. */
+function truncateField(text: string, maxLength: number): string {
+  const prefix = truncateGraphemes(text.slice(0, 2 * MAX_AFFIRMATION_BYTES), maxLength);
+  if (!exceedsUtf8Limit(prefix, MAX_AFFIRMATION_BYTES)) return prefix.trimEnd();
+  let truncatedText = "";
+  let byteCount = 0;
+  for (const grapheme of splitGraphemes(prefix)) {
+    byteCount += getUtf8Size(grapheme);
+    if (byteCount > MAX_AFFIRMATION_BYTES) break;
+    truncatedText += grapheme;
+  }
+  return truncatedText.trimEnd();
+}
+
+export interface LimitedRows {
+  rows: ImportRow[];
+  truncatedLineCount: number;
+  truncatedCategoryCount: number;
+}
+
+/** Truncates sanitized `rows` to the limits of an affirmation and of a category name. */
+export function limitRows(rows: readonly ImportRow[]): LimitedRows {
+  const result: LimitedRows = { rows: [], truncatedLineCount: 0, truncatedCategoryCount: 0 };
+  for (const row of rows) {
+    const fullName = (row.categoryName ?? "").replace(/\s+/g, " ");
+    const text = truncateField(row.text, MAX_AFFIRMATION_LENGTH);
+    const categoryName = truncateField(fullName, MAX_CATEGORY_NAME_LENGTH);
+    if (text !== row.text) result.truncatedLineCount += 1;
+    if (categoryName !== fullName) result.truncatedCategoryCount += 1;
+    if (text !== "") result.rows.push({ text, categoryName: categoryName || null });
+  }
+  return result;
+}

@@ -1,7 +1,29 @@
+import type { Program, StepLocation } from "@/domain/programs/program";
+import { markStepCompleted, startNextRun } from "@/domain/programs/programProgress";
+
 import type { SliceContext } from "./appState";
 
-export type ProgramSlice = object;
+/** Each action resolves to whether its change is stored. Neither changes the journal. */
+export interface ProgramSlice {
+  completeProgramStep(location: StepLocation): Promise<boolean>;
+  restartProgram(program: Program): Promise<boolean>;
+}
 
-export function createProgramSlice(_context: SliceContext): ProgramSlice {
-  return {};
+export function createProgramSlice({ services, getState }: SliceContext): ProgramSlice {
+  const { clock } = services;
+  return {
+    completeProgramStep(location) {
+      const { programProgress, commitData } = getState();
+      return commitData({
+        programProgress: markStepCompleted(programProgress, location, clock.getNow()),
+      });
+    },
+
+    restartProgram(program) {
+      const { programProgress, commitData } = getState();
+      return commitData({
+        programProgress: startNextRun(programProgress, program, clock.getNow()),
+      });
+    },
+  };
 }

@@ -31,6 +31,8 @@ export const journalRecordSchema = z.object({
   updatedAt: dateTimeSchema,
 });
 
+export type JournalRecord = z.infer<typeof journalRecordSchema>;
+
 export const journalEntrySchema = journalRecordSchema
   .extend({
     /** The draft that was last saved as this entry. That draft is obsolete if it still exists. */

@@ -11,7 +11,7 @@ export interface JournalText {
   body: string;
 }
 
-export type JournalTextError = "empty" | "bodyTooLong" | "titleTooLong" | "tooLarge";
+type JournalTextError = "empty" | "bodyTooLong" | "titleTooLong" | "tooLarge";
 
 /** JSON writes a control character as a six-byte escape, such as `\u0001`. */
 const MAX_JSON_BYTES_PER_CODE_UNIT = 6;
@@ -24,12 +24,16 @@ export function exceedsJournalSizeLimit({ title, body }: JournalText): boolean {
   return exceedsUtf8Limit(JSON.stringify((title ?? "") + body), MAX_JOURNAL_TEXT_BYTES);
 }
 
+/** Returns the text as an entry stores it: trimmed, with null for a blank title. */
+export function trimJournalText({ title, body }: JournalText): JournalText {
+  return { title: title?.trim() || null, body: body.trim() };
+}
+
 /** Returns why `text` cannot be saved as an entry, or null if it can. */
 export function getJournalTextError(text: JournalText): JournalTextError | null {
   if (exceedsJournalSizeLimit(text)) return "tooLarge";
-  const body = text.body.trim();
-  if (body === "") return "empty";
+  const { title, body } = trimJournalText(text);
   if (exceedsGraphemeLimit(body, MAX_JOURNAL_BODY_LENGTH)) return "bodyTooLong";
-  const title = text.title?.trim() ?? "";
-  return exceedsGraphemeLimit(title, MAX_JOURNAL_TITLE_LENGTH) ? "titleTooLong" : null;
+  if (exceedsGraphemeLimit(title ?? "", MAX_JOURNAL_TITLE_LENGTH)) return "titleTooLong";
+  return body === "" ? "empty" : null;
 }

@@ -11,6 +11,8 @@ export interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** A third choice. The confirmation resolves to false after `onPress` has been called. */
+  secondaryAction?: { label: string; onPress: () => void };
 }
 
 export interface FeedbackSlice {

@@ -10,7 +10,14 @@ export default function ConfirmationDialog(): ReactElement | null {
   const confirmation = useAppStore((state) => state.confirmation);
   const answerConfirmation = useAppStore((state) => state.answerConfirmation);
   if (!confirmation) return null;
-  const { title, message, confirmLabel, cancelLabel = "Cancel", isDestructive } = confirmation;
+  const {
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = "Cancel",
+    isDestructive,
+    secondaryAction,
+  } = confirmation;
   return (
     <Dialog title={title} message={message} onClose={() => answerConfirmation(false)}>
       <Button
@@ -18,6 +25,16 @@ export default function ConfirmationDialog(): ReactElement | null {
         variant={isDestructive ? "destructive" : "primary"}
         onPress={() => answerConfirmation(true)}
       />
+      {secondaryAction && (
+        <Button
+          label={secondaryAction.label}
+          variant="tinted"
+          onPress={() => {
+            secondaryAction.onPress();
+            answerConfirmation(false);
+          }}
+        />
+      )}
       <Button label={cancelLabel} variant="plain" onPress={() => answerConfirmation(false)} />
     </Dialog>
   );

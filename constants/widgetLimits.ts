@@ -1,3 +1,14 @@
 export const MAX_WIDGET_COLOR_COUNT = 3;
 export const MAX_GRADIENT_ANGLE = 360;
 export const MAX_PRESET_NAME_LENGTH = 30;
+
+/** Three days of hourly rotation. */
+export const MAX_POOL_SIZE = 72;
+
+/** The 12 pools of a snapshot and their render specs then stay under 256 KB. */
+export const MAX_POOL_BYTES = 16 * 1024;
+
+/** Holds 280 characters of any script. Only long runs of emoji or combining marks exceed it. */
+export const MAX_WIDGET_TEXT_BYTES = 3 * 1024;
+
+export const WIDGET_SYNC_DEBOUNCE_MS = 800;

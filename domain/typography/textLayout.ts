@@ -4,6 +4,9 @@ import { splitGraphemes } from "@/utils/graphemes";
 
 const UNITS_PER_EM = 1000;
 
+/** The metrics end in the General Punctuation block. */
+const WIDTH_TABLE_LENGTH = 0x2070;
+
 /** Widths, in em, of characters that the system draws from a fallback font. They err wide. */
 const FALLBACK_WIDTH = 0.75;
 const IDEOGRAPH_WIDTH = 1.02;
@@ -26,58 +29,112 @@ function measureFallbackGrapheme(grapheme: string): number {
   return FALLBACK_WIDTH * Math.min(grapheme.length, 2);
 }
 
-/** Returns the width of `text` on one line, in em. */
-export function measureText(text: string, fontFace: FontFace): number {
-  const advanceWidths: Record<string, number | undefined> = fontMetrics[fontFace];
-  let width = 0;
-  for (const grapheme of splitGraphemes(text)) {
-    const advanceWidth = advanceWidths[grapheme];
-    width += advanceWidth ? advanceWidth / UNITS_PER_EM : measureFallbackGrapheme(grapheme);
+const widthTables = new Map<FontFace, Uint16Array>();
+
+/** Returns the advance widths of `fontFace` by UTF-16 code unit, with 0 for a missing character. */
+function getWidthTable(fontFace: FontFace): Uint16Array {
+  const cachedTable = widthTables.get(fontFace);
+  if (cachedTable) return cachedTable;
+  const widthTable = new Uint16Array(WIDTH_TABLE_LENGTH);
+  for (const [character, width] of Object.entries(fontMetrics[fontFace])) {
+    widthTable[character.charCodeAt(0)] = width;
   }
-  return width * WIDTH_TOLERANCE;
+  widthTables.set(fontFace, widthTable);
+  return widthTable;
 }
 
-interface MeasuredWord {
+function measureGraphemes(text: string, widthTable: Uint16Array, letterSpacing: number): number {
+  let width = 0;
+  for (const grapheme of splitGraphemes(text)) {
+    const advanceWidth = grapheme.length === 1 && widthTable[grapheme.charCodeAt(0)];
+    width += advanceWidth ? advanceWidth / UNITS_PER_EM : measureFallbackGrapheme(grapheme);
+    width += letterSpacing;
+  }
+  return width;
+}
+
+/** Returns the width of `text` on one line. The result and `letterSpacing` are in em. */
+export function measureText(text: string, fontFace: FontFace, letterSpacing = 0): number {
+  const widthTable = getWidthTable(fontFace);
+  let unitCount = 0;
+  // No character in the table combines with another, so a text of only those needs no segmenting.
+  for (let index = 0; index < text.length; index += 1) {
+    const advanceWidth = widthTable[text.charCodeAt(index)];
+    if (!advanceWidth) return measureGraphemes(text, widthTable, letterSpacing) * WIDTH_TOLERANCE;
+    unitCount += advanceWidth;
+  }
+  return (unitCount / UNITS_PER_EM + text.length * letterSpacing) * WIDTH_TOLERANCE;
+}
+
+/** Returns the width of a string in em. */
+export type TextMeasurer = (text: string) => number;
+
+/** A range of UTF-16 offsets without trailing spaces, and its width in em. */
+export interface TextRange {
+  start: number;
+  end: number;
+  width: number;
+}
+
+export interface MeasuredWord extends TextRange {
   /** The word with its trailing spaces, or "\n" for a line break. */
   text: string;
-  width: number;
   /** `width` plus the trailing spaces. */
   advance: number;
 }
 
-function measureWord(text: string, fontFace: FontFace): MeasuredWord {
+function measureWord(text: string, start: number, measure: TextMeasurer): MeasuredWord {
   const word = text.trimEnd();
-  const width = measureText(word, fontFace);
-  return { text, width, advance: width + measureText(text.slice(word.length), fontFace) };
+  const width = measure(word);
+  const advance = width + measure(text.slice(word.length));
+  return { text, start, end: start + word.length, width, advance };
 }
 
-function measureWords(text: string, fontFace: FontFace): MeasuredWord[] {
-  return (text.match(WORD_PATTERN) ?? []).map((word) => measureWord(word, fontFace));
+export function measureWords(text: string, measure: TextMeasurer): MeasuredWord[] {
+  let offset = 0;
+  return (text.match(WORD_PATTERN) ?? []).map((word) => {
+    const start = text.indexOf(word, offset);
+    offset = start + word.length;
+    return measureWord(word, start, measure);
+  });
 }
 
-/** Breaks `words` into lines of at most `maxWidth` em. A wider word breaks between graphemes. */
-function wrapWords(words: readonly MeasuredWord[], fontFace: FontFace, maxWidth: number): string[] {
-  const segments = words.flatMap((word) =>
-    word.width <= maxWidth
-      ? word
-      : [...splitGraphemes(word.text)].map((grapheme) => measureWord(grapheme, fontFace)),
-  );
-  const lines: string[] = [];
-  let line = "";
-  let lineWidth = 0;
-  for (const segment of segments) {
-    const isLineBreak = segment.text === "\n";
-    if (isLineBreak || (line !== "" && lineWidth + segment.width > maxWidth)) {
-      lines.push(line.trimEnd());
-      line = "";
-      lineWidth = 0;
-    }
-    if (!isLineBreak) {
-      line += segment.text;
-      lineWidth += segment.advance;
+/** Splits `word` into graphemes, between which a line may then break. */
+export function splitWord(word: MeasuredWord, measure: TextMeasurer): MeasuredWord[] {
+  const graphemes = [...splitGraphemes(word.text.trimEnd())];
+  let offset = 0;
+  return graphemes.map((grapheme, index) => {
+    const isLast = index === graphemes.length - 1;
+    const segment = isLast ? word.text.slice(offset) : grapheme;
+    const start = word.start + offset;
+    offset += grapheme.length;
+    return measureWord(segment, start, measure);
+  });
+}
+
+/** Fills each line up to `getMaxWidth(lineIndex)` em. A wider word overflows a line of its own. */
+export function wrapWords(
+  words: readonly MeasuredWord[],
+  getMaxWidth: (lineIndex: number) => number,
+): TextRange[] {
+  const lines: TextRange[] = [];
+  let line: TextRange | null = null;
+  let advance = 0;
+  for (const word of words) {
+    if (word.text === "\n") {
+      lines.push(line ?? { start: word.start, end: word.start, width: 0 });
+      line = null;
+    } else if (line && advance + word.width <= getMaxWidth(lines.length)) {
+      line.end = word.end;
+      line.width = advance + word.width;
+      advance += word.advance;
+    } else {
+      if (line) lines.push(line);
+      line = { start: word.start, end: word.end, width: word.width };
+      advance = word.advance;
     }
   }
-  return [...lines, line.trimEnd()];
+  return [...lines, line ?? { start: 0, end: 0, width: 0 }];
 }
 
 export interface TextBox {
@@ -98,12 +155,19 @@ export interface FittedText {
 
 /** Finds the largest font size, in 1 pt steps, at which `text` fits `box` with no word broken. */
 export function fitText(text: string, box: TextBox): FittedText {
-  const words = measureWords(text, box.fontFace);
+  const measure: TextMeasurer = (segment) => measureText(segment, box.fontFace);
+  const words = measureWords(text, measure);
   const widestWordWidth = Math.max(0, ...words.map((word) => word.width));
   const unbrokenFontSize = Math.min(box.maxFontSize, Math.floor(box.maxWidth / widestWordWidth));
   let fontSize = Math.max(box.minFontSize, unbrokenFontSize);
   for (;;) {
-    const lines = wrapWords(words, box.fontFace, box.maxWidth / fontSize);
+    const maxWidth = box.maxWidth / fontSize;
+    const segments = words.flatMap((word) =>
+      word.width <= maxWidth ? word : splitWord(word, measure),
+    );
+    const lines = wrapWords(segments, () => maxWidth).map(({ start, end }) =>
+      text.slice(start, end),
+    );
     const isOverflowing = lines.length * fontSize * box.lineHeightRatio > box.maxHeight;
     if (!isOverflowing || fontSize === box.minFontSize) return { fontSize, lines, isOverflowing };
     fontSize = Math.max(box.minFontSize, fontSize - 1);

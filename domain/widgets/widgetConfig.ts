@@ -49,3 +49,35 @@ export function isDefaultWidgetConfig(config: WidgetConfig): boolean {
     isSameDesign(config, DEFAULT_WIDGET_DESIGN)
   );
 }
+
+export function getSavedConfig(
+  configs: readonly WidgetConfig[],
+  slotId: WidgetSlotId,
+): WidgetConfig {
+  return configs.find(({ id }) => id === slotId) ?? createWidgetConfig(slotId);
+}
+
+/** Returns the config that `slotId` is drawn with, or null if the slot is locked. */
+export function getEffectiveConfig(
+  configs: readonly WidgetConfig[],
+  slotId: WidgetSlotId,
+  isPremium: boolean,
+): WidgetConfig | null {
+  if (isPremium) return getSavedConfig(configs, slotId);
+  const { freeSourceSlotId } = WIDGET_SLOTS[slotId];
+  if (freeSourceSlotId === null) return null;
+  const { affirmationId, rotateFrom } = getSavedConfig(configs, freeSourceSlotId);
+  return createWidgetConfig(slotId, { affirmationId, rotateFrom });
+}
+
+/** Applies `changes` to the slots in `slotIds`. Every other record keeps its identity. */
+export function changeWidgetConfigs(
+  configs: readonly WidgetConfig[],
+  slotIds: readonly WidgetSlotId[],
+  changes: WidgetConfigChanges,
+): WidgetConfig[] {
+  return [
+    ...configs.filter(({ id }) => !slotIds.includes(id)),
+    ...slotIds.map((id) => createWidgetConfig(id, { ...getSavedConfig(configs, id), ...changes })),
+  ];
+}

@@ -48,6 +48,7 @@ export const widgetDesignSchema = z.object({
 });
 
 export type WidgetDesign = z.infer<typeof widgetDesignSchema>;
+export type LockStyle = WidgetDesign["lockStyle"];
 
 /** The design of every slot without premium. */
 export const DEFAULT_WIDGET_DESIGN: WidgetDesign = widgetDesignSchema.parse({

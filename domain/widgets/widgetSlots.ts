@@ -40,3 +40,11 @@ export const WIDGET_SLOTS: Record<WidgetSlotId, WidgetSlot> = {
   "lock-small-3": { kind: "lock-small", slot: 3, freeSourceSlotId: null },
   "lock-small-4": { kind: "lock-small", slot: 4, freeSourceSlotId: null },
 };
+
+export function isHomeKind(kind: WidgetKind): boolean {
+  return kind === "home-small" || kind === "home-medium";
+}
+
+export function getAvailableSlotIds(supportsLockScreen: boolean): WidgetSlotId[] {
+  return WIDGET_SLOT_IDS.filter((id) => supportsLockScreen || isHomeKind(WIDGET_SLOTS[id].kind));
+}

@@ -1,0 +1,148 @@
+import { startOfDay } from "date-fns/startOfDay";
+
+import { MAX_POOL_BYTES, MAX_POOL_SIZE } from "@/constants/widgetLimits";
+import type { Affirmation } from "@/domain/collection/affirmation";
+
+import { type AffirmationFitter, type FittedAffirmation, getAffirmationFitter } from "./fitCache";
+import type { TextBlock } from "./renderSpec";
+import { SECONDS_PER_HOUR } from "./rotation";
+import { type Collection, resolveSlotSource } from "./slotSource";
+import { compileLockedSlot, compileWidget } from "./specCompiler";
+import type { TextArea } from "./textArea";
+import { fitWidgetText, toTextBlock } from "./textFitting";
+import { getEffectiveConfig, type WidgetConfig } from "./widgetConfig";
+import { getAvailableSlotIds, type WidgetSlotId } from "./widgetSlots";
+import {
+  EMPTY_WIDGET_MESSAGE,
+  type PoolEntry,
+  type SlotSnapshot,
+  type SnapshotText,
+  WIDGET_SNAPSHOT_VERSION,
+  type WidgetSnapshot,
+} from "./widgetSnapshot";
+
+const PLACEHOLDER_FONT_SIZES = { maxFontSize: 17, fallbackFontSize: 7 };
+
+export interface SnapshotInput extends Collection {
+  widgetConfigs: readonly WidgetConfig[];
+  isPremium: boolean;
+  /** Epoch seconds, or null for no expiry. */
+  premiumUntil: number | null;
+  supportsLockScreen: boolean;
+  /** Only its local calendar date matters. */
+  now: Date;
+}
+
+interface BuildContext {
+  collection: Collection;
+  /** The hour index at the start of the local day. */
+  firstHourIndex: number;
+  texts: SnapshotText[];
+  textIndexes: Map<string, number>;
+}
+
+function rotateArray<Item>(items: readonly Item[], startIndex: number): Item[] {
+  return [...items.slice(startIndex), ...items.slice(0, startIndex)];
+}
+
+/**
+ * Returns the affirmations that `isIncluded` accepts, in collection order if they are within the
+ * pool limits. Otherwise returns a window that starts 24 affirmations later each day, rotated so
+ * that its first text is shown at midnight. Nothing after the window is measured.
+ */
+function selectPool(
+  affirmations: readonly Affirmation[],
+  isIncluded: (affirmation: Affirmation) => boolean,
+  { fitAffirmation }: AffirmationFitter,
+  firstHourIndex: number,
+): FittedAffirmation[] {
+  const pool: FittedAffirmation[] = [];
+  let byteCount = 0;
+  for (const affirmation of rotateArray(affirmations, firstHourIndex % affirmations.length)) {
+    if (!isIncluded(affirmation)) continue;
+    const fitted = fitAffirmation(affirmation);
+    byteCount += fitted.byteCount;
+    if (pool.length === MAX_POOL_SIZE || (pool.length > 0 && byteCount > MAX_POOL_BYTES)) {
+      return rotateArray(pool, pool.length - (firstHourIndex % pool.length));
+    }
+    pool.push(fitted);
+  }
+  return affirmations.filter(isIncluded).map(fitAffirmation);
+}
+
+function createPoolEntry({ source, fit }: FittedAffirmation, context: BuildContext): PoolEntry {
+  const textIndex = context.textIndexes.get(source.id) ?? context.texts.push(source) - 1;
+  context.textIndexes.set(source.id, textIndex);
+  const { displayText, ...layout } = fit;
+  return displayText === source.text ? { textIndex, ...layout } : { textIndex, ...fit };
+}
+
+function fitPlaceholder(message: string, textArea: TextArea): TextBlock {
+  const maxFontSize = Math.min(textArea.maxFontSize, PLACEHOLDER_FONT_SIZES.maxFontSize);
+  const area = { ...textArea, ...PLACEHOLDER_FONT_SIZES, maxFontSize, textTransform: undefined };
+  return toTextBlock(fitWidgetText(message, area));
+}
+
+function buildLockedSlot(id: WidgetSlotId): SlotSnapshot {
+  const { spec, textArea } = compileLockedSlot();
+  return {
+    id,
+    kind: "lock-small",
+    isLocked: true,
+    spec,
+    pool: [],
+    placeholder: fitPlaceholder("Premium", textArea),
+    placeholderLabel: "Unlock this slot with Mornleaf Premium",
+  };
+}
+
+function buildSlot(config: WidgetConfig, context: BuildContext): SlotSnapshot {
+  const { spec, textArea } = compileWidget(config, config.kind);
+  const fitter = getAffirmationFitter(textArea);
+  const { affirmations } = resolveSlotSource(config, context.collection);
+  const fittingPool = selectPool(affirmations, fitter.canFit, fitter, context.firstHourIndex);
+  const pool =
+    fittingPool.length > 0
+      ? fittingPool
+      : selectPool(affirmations, () => true, fitter, context.firstHourIndex);
+  return {
+    id: config.id,
+    kind: config.kind,
+    isLocked: false,
+    spec,
+    pool: pool.map((fitted) => createPoolEntry(fitted, context)),
+    placeholder: fitPlaceholder(EMPTY_WIDGET_MESSAGE, textArea),
+    placeholderLabel: EMPTY_WIDGET_MESSAGE,
+  };
+}
+
+export function buildWidgetSnapshot(input: SnapshotInput): WidgetSnapshot {
+  const context: BuildContext = {
+    collection: input,
+    firstHourIndex: Math.floor(startOfDay(input.now).getTime() / 1000 / SECONDS_PER_HOUR),
+    texts: [],
+    textIndexes: new Map(),
+  };
+
+  function buildSlots(isPremium: boolean): SlotSnapshot[] {
+    const slots = getAvailableSlotIds(input.supportsLockScreen).map((slotId, slotIndex) => {
+      const config = getEffectiveConfig(input.widgetConfigs, slotId, isPremium);
+      return { slot: config ? buildSlot(config, context) : buildLockedSlot(slotId), slotIndex };
+    });
+    // A pinned slot has one entry, so this puts pinned slots first and then the smallest pool.
+    return slots
+      .sort(
+        (first, second) =>
+          first.slot.pool.length - second.slot.pool.length || first.slotIndex - second.slotIndex,
+      )
+      .map(({ slot }) => slot);
+  }
+
+  return {
+    version: WIDGET_SNAPSHOT_VERSION,
+    freeSlots: buildSlots(false),
+    premiumSlots: input.isPremium ? buildSlots(true) : null,
+    premiumUntil: input.isPremium ? input.premiumUntil : null,
+    texts: context.texts,
+  };
+}

@@ -1,10 +1,5 @@
 import { type DraftRequest, selectDraft } from "@/domain/journal/draftSelection";
-import {
-  applyDraft,
-  removeDraft,
-  removeEntry,
-  upsertDraft,
-} from "@/domain/journal/journalChanges";
+import { applyDraft, removeDraft, removeEntry, upsertDraft } from "@/domain/journal/journalChanges";
 import type { JournalDraft } from "@/domain/journal/journalDraft";
 
 import type { SliceContext } from "./appState";

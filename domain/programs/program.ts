@@ -41,8 +41,15 @@ export interface StepLocation {
 /** Progress and journal entries store program and step ids, so a released id never changes. */
 export const PROGRAMS: readonly Program[] = z.array(programSchema).parse(programData);
 
-export function findProgram(programId: string | null): Program | undefined {
+function findProgram(programId: string | null): Program | undefined {
   return PROGRAMS.find(({ id }) => id === programId);
+}
+
+/** Throws for an unknown id. Use `findStepLocation` for an id that comes from stored data. */
+export function getProgram(programId: string): Program {
+  const program = findProgram(programId);
+  if (!program) throw new Error(`Unknown programId: ${programId}`);
+  return program;
 }
 
 export function listStepLocations(program: Program): StepLocation[] {
@@ -60,4 +67,8 @@ export function findStepLocation(reference: {
 /** Returns, for example, "A Kinder Voice · Day 3". */
 export function formatProgramDay({ program, day }: StepLocation): string {
   return `${program.title} · Day ${day.day}`;
+}
+
+export function formatProgramLength({ days, minutesPerDay }: Program): string {
+  return `${days.length} days · ${minutesPerDay} minutes a day`;
 }

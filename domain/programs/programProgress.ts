@@ -24,9 +24,12 @@ export const programProgressSchema = z.object({
 
 export type ProgramProgress = z.infer<typeof programProgressSchema>;
 
+export const PROGRESS_SECTION_NAMES = ["programProgress"] as const;
+
 /** The position of the user in the current run of a program. */
 export interface ProgramStatus {
   runNumber: number;
+  isStarted: boolean;
   completedStepIds: ReadonlySet<string>;
   /** From 0 to 1. */
   completedFraction: number;
@@ -64,10 +67,17 @@ export function getProgramStatus(
   const remainingLocations = locations.filter(({ step }) => !completedStepIds.has(step.id));
   return {
     runNumber: progress?.runNumber ?? FIRST_RUN_NUMBER,
+    isStarted: remainingLocations.length < locations.length,
     completedStepIds,
     completedFraction: 1 - remainingLocations.length / locations.length,
     nextLocation: remainingLocations[0] ?? null,
   };
+}
+
+/** Returns, for example, "Day 4 of 7". */
+export function formatProgramPosition({ nextLocation }: ProgramStatus): string {
+  if (!nextLocation) return "Complete";
+  return `Day ${nextLocation.day.day} of ${nextLocation.program.days.length}`;
 }
 
 export function countCompletedSteps(status: ProgramStatus, day: ProgramDay): number {
@@ -81,7 +91,9 @@ export function findFollowingStep(
 ): ProgramStep | undefined {
   const stepIndex = day.steps.indexOf(step);
   const earlierSteps = day.steps.slice(0, stepIndex);
-  return day.steps[stepIndex + 1] ?? earlierSteps.find(({ id }) => !status.completedStepIds.has(id));
+  return (
+    day.steps[stepIndex + 1] ?? earlierSteps.find(({ id }) => !status.completedStepIds.has(id))
+  );
 }
 
 export function markStepCompleted(

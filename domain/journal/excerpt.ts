@@ -1,0 +1,32 @@
+import { getMatchRanges } from "@/domain/search/matchRanges";
+import { splitGraphemes, truncateGraphemes } from "@/utils/graphemes";
+
+/** More than a row shows, so that the row adds the closing ellipsis. */
+const EXCERPT_LENGTH = 200;
+
+/** The text before a match must be short enough to keep the match in view at large text sizes. */
+const CONTEXT_CODE_UNITS = 28;
+const UNSPACED_CONTEXT_LENGTH = 8;
+
+/** Returns the end of `text` from the start of a word or, with no space, its last characters. */
+function getLeadingContext(text: string): string {
+  if (text.length <= CONTEXT_CODE_UNITS) return text;
+  const ending = text.slice(-CONTEXT_CODE_UNITS);
+  const spaceIndex = ending.search(/\s/);
+  if (spaceIndex >= 0) return `…${ending.slice(spaceIndex).trimStart()}`;
+  // The slice can split its first grapheme, so that one is dropped.
+  const graphemes = [...splitGraphemes(ending)].slice(1);
+  return `…${graphemes.slice(-UNSPACED_CONTEXT_LENGTH).join("")}`;
+}
+
+/** Returns one line of `body`: around the first match of `query`, or else from the start. */
+export function getExcerpt(body: string, query: string): string {
+  const [{ start, end } = { start: 0, end: 0 }] = getMatchRanges(body, query, 1);
+  const followingText = body.slice(end).replace(/\s+/g, " ");
+  const excerpt = [
+    getLeadingContext(body.slice(0, start)),
+    body.slice(start, end),
+    truncateGraphemes(followingText, EXCERPT_LENGTH),
+  ].join("");
+  return excerpt.replace(/\s+/g, " ").trim();
+}

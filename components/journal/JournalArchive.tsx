@@ -34,7 +34,9 @@ export default function JournalArchive({ entries, drafts }: Props): ReactElement
   const matchingDrafts = useSearchMatches(draftSearch, drafts, query);
   const rows = buildArchiveRows(useSearchMatches(entrySearch, entries, query));
 
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   function openNewEntry(): void {
     // A search or a scroll position would hide the new entry after Save.

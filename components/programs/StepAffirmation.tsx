@@ -11,7 +11,6 @@ import type { Program } from "@/domain/programs/program";
 import { useProgramTint } from "@/hooks/useProgramTint";
 import { getLoadStatus } from "@/state/storageSlice";
 import { playLightHaptic } from "@/utils/haptics";
-import { getIdentityKey } from "@/utils/text";
 
 type Props = { program: Program; text: string };
 
@@ -24,8 +23,8 @@ export default function StepAffirmation({ program, text }: Props): ReactElement 
   );
   const addAffirmation = useAppStore((state) => state.addAffirmation);
   const showToast = useAppStore((state) => state.showToast);
-  const identityKey = getIdentityKey(text);
-  const isInCollection = affirmations.some((other) => getIdentityKey(other.text) === identityKey);
+  // Program text has no accented letters, so equality needs no normalization.
+  const isInCollection = affirmations.some((affirmation) => affirmation.text === text);
 
   async function addToCollection(): Promise<void> {
     playLightHaptic();

@@ -1,7 +1,131 @@
+import { getReferencedPhotoNames, SECTION_NAMES } from "@/domain/appData";
+import type { BackupFault } from "@/domain/backup/backupFormat";
+import { planRestore, type RestoreMode, type RestoreSummary } from "@/domain/backup/restorePlan";
+import type { Preferences } from "@/domain/preferences/preferences";
+import type { PickedDocument } from "@/services/documentPicker";
+import { readBackupFile, removeStagedPhotos, type StagedBackup } from "@/storage/backupReader";
+import { type BackupFile, writeBackupFile } from "@/storage/backupWriter";
+import { type TransferTask, yieldToEventLoop } from "@/storage/transferTask";
+
 import type { SliceContext } from "./appState";
+import { getLoadStatus } from "./storageSlice";
 
-export type BackupSlice = object;
+export type { StagedBackup, TransferTask };
 
-export function createBackupSlice(_context: SliceContext): BackupSlice {
-  return {};
+export type ExportDestination = "shareSheet" | "directory";
+
+/** "shared" means only that the share sheet closed, which a cancel also causes. */
+export type ExportResult =
+  | { status: "shared" | "saved"; file: BackupFile }
+  | { status: "cancelled" | "tooLarge" | "writeFailed" | "deliveryFailed" };
+
+export type BackupReadResult =
+  | { status: "staged"; stagedBackup: StagedBackup }
+  | { status: "refused"; fault: BackupFault }
+  | { status: "cancelled" | "failed" };
+
+export interface BackupSlice {
+  /** Waits for every section, and fails if one cannot be loaded. Never rejects. */
+  exportBackup(destination: ExportDestination, task: TransferTask): Promise<ExportResult>;
+  /** Changes no data. Pass a staged backup to `restoreBackup` or `discardBackup`. */
+  readBackup(document: PickedDocument, task: TransferTask): Promise<BackupReadResult>;
+  /** Resolves to null if nothing was stored, in which case `stagedBackup` can be tried again. */
+  restoreBackup(stagedBackup: StagedBackup, mode: RestoreMode): Promise<RestoreSummary | null>;
+  /** Removes those of the staged photos that no data refers to. */
+  discardBackup(stagedBackup: StagedBackup): void;
+  dismissBackupReminder(): void;
+}
+
+export function createBackupSlice({ services, getState }: SliceContext): BackupSlice {
+  const { clock, fileStorage, shareSheet } = services;
+
+  async function loadAllSections(): Promise<void> {
+    await getState().loadSections(SECTION_NAMES);
+    const loadStatus = getLoadStatus(getState(), SECTION_NAMES);
+    if (loadStatus !== "loaded") {
+      throw new Error(`Invalid load status: expected "loaded", received "${loadStatus}"`);
+    }
+  }
+
+  function changePreferences(changes: Partial<Preferences>): Promise<boolean> {
+    return getState().commitData({ preferences: { ...getState().preferences, ...changes } });
+  }
+
+  async function deliverFile(
+    file: BackupFile,
+    destination: ExportDestination,
+  ): Promise<ExportResult> {
+    if (destination === "shareSheet") {
+      const uri = fileStorage.getFileUri("temporary", file.fileName);
+      await shareSheet.shareFile(uri, "application/json");
+      return { status: "shared", file };
+    }
+    const isSaved = await fileStorage.copyToPickedDirectory("temporary", file.fileName);
+    return isSaved ? { status: "saved", file } : { status: "cancelled" };
+  }
+
+  function discardBackup({ stagedFileNames }: StagedBackup): void {
+    try {
+      removeStagedPhotos(fileStorage, stagedFileNames, getReferencedPhotoNames(getState()));
+    } catch {
+      // The next launch removes what remains.
+    }
+  }
+
+  return {
+    discardBackup,
+
+    async exportBackup(destination, task) {
+      const now = clock.getNow();
+      let file: BackupFile | null;
+      try {
+        await loadAllSections();
+        file = await writeBackupFile(fileStorage, getState(), now, task);
+      } catch {
+        return { status: task.signal.aborted ? "cancelled" : "writeFailed" };
+      }
+      if (!file) return { status: "tooLarge" };
+      const result = await deliverFile(file, destination).catch(() => null);
+      if (result && "file" in result) {
+        const timestamp = now.toISOString();
+        await changePreferences({ lastBackupAt: timestamp, backedUpUntil: timestamp });
+      }
+      return result ?? { status: "deliveryFailed" };
+    },
+
+    async readBackup(document, task) {
+      try {
+        const result = await readBackupFile(services, document, task);
+        return "reason" in result
+          ? { status: "refused", fault: result }
+          : { status: "staged", stagedBackup: result };
+      } catch {
+        return { status: task.signal.aborted ? "cancelled" : "failed" };
+      }
+    },
+
+    async restoreBackup(stagedBackup, mode) {
+      try {
+        await loadAllSections();
+        await yieldToEventLoop();
+        const { data, summary } = planRestore(getState(), stagedBackup.backup, {
+          mode,
+          now: clock.getNow(),
+          stagedFileNames: stagedBackup.stagedFileNames,
+          storedPhotoNames: new Set(fileStorage.listFileNames("photos")),
+        });
+        await getState().replaceData(data);
+        // An Undo that is still offered refers to the data before the restore.
+        getState().dismissToast();
+        discardBackup(stagedBackup);
+        return summary;
+      } catch {
+        return null;
+      }
+    },
+
+    dismissBackupReminder() {
+      void changePreferences({ backupReminderDismissedAt: clock.getNow().toISOString() });
+    },
+  };
 }

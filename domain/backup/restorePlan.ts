@@ -1,0 +1,66 @@
+import { type AppData, getReferencedPhotoNames } from "@/domain/appData";
+import { exceedsBoardSizeLimit } from "@/domain/boards/visionBoard";
+
+import { getPhotoNames } from "./backupContents";
+import type { BackupSections } from "./backupFormat";
+import { isAllWritingBackedUp } from "./backupReminder";
+import { renamePhotos } from "./references";
+import { mergeBackup, replaceWithBackup, type RestoredData } from "./restoredData";
+
+export type RestoreMode = "merge" | "replace";
+
+export interface RestoreSummary extends Omit<RestoredData, "data"> {
+  mode: RestoreMode;
+  /** The photos that the data did not refer to before. After Replace, all of the backup's. */
+  addedPhotoCount: number;
+  /** The restored references to a photo that is neither in the backup nor on the phone. */
+  missingPhotoCount: number;
+}
+
+interface RestoreOptions {
+  mode: RestoreMode;
+  now: Date;
+  /** The new file of each photo, by its name in the backup. */
+  stagedFileNames: ReadonlyMap<string, string>;
+  /** Every file in the photo directory, the staged ones included. */
+  storedPhotoNames: ReadonlySet<string>;
+}
+
+/** Returns the data that restoring `backup` stores. Throws if a board could not be loaded again. */
+export function planRestore(
+  localData: AppData,
+  backup: BackupSections,
+  { mode, now, stagedFileNames, storedPhotoNames }: RestoreOptions,
+): { data: AppData; summary: RestoreSummary } {
+  // A local placeholder gets its photo back if the backup has it.
+  const recoveredFileNames = [...stagedFileNames].filter(([name]) => !storedPhotoNames.has(name));
+  const local = renamePhotos(localData, new Map(recoveredFileNames));
+  const incoming = renamePhotos(backup, stagedFileNames);
+  const { data, ...outcome } = (mode === "merge" ? mergeBackup : replaceWithBackup)(
+    local,
+    incoming,
+  );
+  if (data.visionBoards.some(exceedsBoardSizeLimit)) {
+    throw new RangeError("A board exceeds MAX_BOARD_BYTES after its photos were renamed");
+  }
+
+  const replacesJournal = mode === "replace" && backup.journalEntries !== undefined;
+  const isBackedUp = replacesJournal || isAllWritingBackedUp(localData);
+  const preferences = {
+    ...localData.preferences,
+    hasCompletedOnboarding: true,
+    backedUpUntil: isBackedUp ? now.toISOString() : localData.preferences.backedUpUntil,
+  };
+
+  const resultNames = getReferencedPhotoNames(data);
+  const restoredNames = [...getPhotoNames(incoming)].filter((name) => resultNames.has(name));
+  const presentNames = restoredNames.filter((name) => storedPhotoNames.has(name));
+  const previousNames = mode === "merge" ? getReferencedPhotoNames(localData) : new Set();
+  const summary = {
+    ...outcome,
+    mode,
+    addedPhotoCount: presentNames.filter((name) => !previousNames.has(name)).length,
+    missingPhotoCount: restoredNames.length - presentNames.length,
+  };
+  return { data: { ...data, preferences }, summary };
+}

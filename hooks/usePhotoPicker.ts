@@ -8,19 +8,25 @@ export function usePhotoPicker(): (maxPhotoCount: number) => Promise<Photo[]> {
   const requestConfirmation = useAppStore((state) => state.requestConfirmation);
   const showToast = useAppStore((state) => state.showToast);
 
-  return async function pickPhotos(maxPhotoCount) {
-    const result = await photoLibrary.pickPhotos(maxPhotoCount).catch(() => null);
-    if (result?.status === "picked") return result.photos;
-    if (result === null)
+  function offerLimitedPicker(): Promise<boolean> {
+    return requestConfirmation({
+      title: "Photo access is off",
+      message:
+        "You can still choose photos, and Mornleaf sees only the ones you pick. To change access, open Settings.",
+      confirmLabel: "Choose photos",
+      secondaryAction: { label: "Open Settings", onPress: () => systemSettings.openAppSettings() },
+    });
+  }
+
+  async function openPicker(maxPhotoCount: number): Promise<Photo[]> {
+    const shouldOpen = !(await photoLibrary.isAccessDenied()) || (await offerLimitedPicker());
+    return shouldOpen ? photoLibrary.pickPhotos(maxPhotoCount) : [];
+  }
+
+  return function pickPhotos(maxPhotoCount) {
+    return openPicker(maxPhotoCount).catch(() => {
       showToast({ message: "Your photos couldn’t be opened. Please try again." });
-    if (result?.status === "denied") {
-      const isConfirmed = await requestConfirmation({
-        title: "Photo access is off",
-        message: "Allow Mornleaf to use the photos you choose, in Settings.",
-        confirmLabel: "Open Settings",
-      });
-      if (isConfirmed) await systemSettings.openAppSettings();
-    }
-    return [];
+      return [];
+    });
   };
 }

@@ -34,10 +34,8 @@ export function withStorageFaults(storage: KeyValueStorage): KeyValueStorage {
 export function withPhotoFaults(photoLibrary: PhotoLibrary): PhotoLibrary {
   return {
     ...photoLibrary,
-    async pickPhotos(maxPhotoCount) {
-      if (devSettings.getState().photoAccess === "denied") return { status: "denied" };
-      return photoLibrary.pickPhotos(maxPhotoCount);
-    },
+    isAccessDenied: async () =>
+      devSettings.getState().photoAccess === "denied" || photoLibrary.isAccessDenied(),
     async createScaledCopy(uri, maxDimension) {
       if (devSettings.getState().photoCopy === "slow") await waitFor(SLOW_COPY_MS);
       assertSuccess("photoCopy");

@@ -1,46 +1,53 @@
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { launchImageLibraryAsync } from "expo-image-picker";
+import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
+import {
+  getMediaLibraryPermissionsAsync,
+  launchImageLibraryAsync,
+  PermissionStatus,
+} from "expo-image-picker";
 
-import type { Photo, PhotoLibrary, PhotoPickResult } from "@/services/photoLibrary";
+import { type Photo, type PhotoLibrary, UnreadablePhotoError } from "@/services/photoLibrary";
 
 const JPEG_QUALITY = 0.85;
 
-function isPermissionError(error: unknown): boolean {
-  return error instanceof Error && "code" in error && /PERMISSION/.test(String(error.code));
+async function isAccessDenied(): Promise<boolean> {
+  const { status } = await getMediaLibraryPermissionsAsync();
+  return status === PermissionStatus.DENIED;
 }
 
-/** The system picker runs outside the app, so no permission is requested first. */
-async function pickPhotos(maxPhotoCount: number): Promise<PhotoPickResult> {
-  try {
-    const result = await launchImageLibraryAsync({
-      mediaTypes: "images",
-      allowsMultipleSelection: maxPhotoCount > 1,
-      selectionLimit: maxPhotoCount,
-    });
-    return result.canceled ? { status: "cancelled" } : { status: "picked", photos: result.assets };
-  } catch (error) {
-    if (isPermissionError(error)) return { status: "denied" };
-    throw error;
-  }
+async function pickPhotos(maxPhotoCount: number): Promise<Photo[]> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: "images",
+    allowsMultipleSelection: maxPhotoCount > 1,
+    selectionLimit: maxPhotoCount,
+    orderedSelection: true,
+  });
+  return assets ?? [];
 }
 
 async function createScaledCopy(uri: string, maxDimension: number): Promise<Photo> {
   const context = ImageManipulator.manipulate(uri);
-  // Decoding applies the EXIF orientation, so these dimensions are those of the upright image.
-  let image = await context.renderAsync();
+  let original: ImageRef | undefined;
+  let scaledImage: ImageRef | undefined;
   try {
-    if (Math.max(image.width, image.height) > maxDimension) {
-      const size = image.width >= image.height ? { width: maxDimension } : { height: maxDimension };
-      image.release();
-      image = await context.resize(size).renderAsync();
+    // Decoding applies the EXIF orientation, so these dimensions are those of the upright image.
+    original = await context.renderAsync().catch((cause: unknown) => {
+      throw new UnreadablePhotoError(`Cannot decode the image at uri ${uri}`, { cause });
+    });
+    const { width, height } = original;
+    if (Math.max(width, height) > maxDimension) {
+      const size = width >= height ? { width: maxDimension } : { height: maxDimension };
+      scaledImage = await context.resize(size).renderAsync();
     }
+    const image = scaledImage ?? original;
     return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   } finally {
-    image.release();
+    // A decoded photo takes tens of megabytes, which must not wait for garbage collection.
+    original?.release();
+    scaledImage?.release();
     context.release();
   }
 }
 
 export function createDevicePhotoLibrary(): PhotoLibrary {
-  return { pickPhotos, createScaledCopy };
+  return { isAccessDenied, pickPhotos, createScaledCopy };
 }

@@ -1,9 +1,15 @@
+export function createPickedPhotos(photoCount) {
+  return Array.from({ length: photoCount }, (_, index) => ({
+    uri: `file:///picker/photo-${index}.heic`,
+    width: 4032,
+    height: 3024,
+  }));
+}
+
 export function createFakePhotoLibrary() {
   return {
-    pickPhotos: jest.fn(async () => ({
-      status: "picked",
-      photos: [{ uri: "file:///picker/photo.heic", width: 4032, height: 3024 }],
-    })),
+    isAccessDenied: jest.fn(async () => false),
+    pickPhotos: jest.fn(async () => createPickedPhotos(1)),
     createScaledCopy: jest.fn(async (uri) => ({ uri: `${uri}.jpg`, width: 2048, height: 1536 })),
   };
 }

@@ -28,3 +28,23 @@ export const TILE_COLORS = [
   { label: "Terracotta", color: "#A2482B" },
   { label: "Plum", color: "#4B2A4D" },
 ] as const;
+
+export const MIN_TILE_SIDE = 24;
+export const MAX_TILE_SIDE = 640;
+
+/** The center of a tile stays at least this far inside each edge of the board. */
+export const TILE_CENTER_MARGIN = 20;
+
+export const MAX_PHOTOS_PER_PICK = 12;
+export const MAX_UNDO_STEPS = 100;
+
+export const PHOTO_FRAME_LABELS: Record<PhotoFrame, string> = {
+  border: "Print",
+  none: "Plain",
+  arch: "Arch",
+  oval: "Oval",
+};
+
+export const TILE_SHADOW_COLOR = "rgba(30, 24, 16, 0.2)";
+export const MISSING_PHOTO_COLORS = { background: "#E6E9E7", content: "#55605D" };
+export const GUIDE_COLOR = "#D9477E";

@@ -16,7 +16,7 @@ export const TILE_HANDLES = ["resize", "rotate"] as const;
 export type TileHandle = (typeof TILE_HANDLES)[number];
 
 /** The distance from a corner to its handle, along each axis of the tile. */
-const HANDLE_OFFSET = 4;
+export const HANDLE_OFFSET = 4;
 
 function getDistance(first: Point, second: Point): number {
   "worklet";

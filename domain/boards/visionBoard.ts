@@ -18,7 +18,7 @@ import {
 import { exceedsGraphemeLimit } from "@/utils/graphemes";
 import { exceedsUtf8Limit } from "@/utils/text";
 
-const tileSchema = z.object({
+export const tileSchema = z.object({
   id: idSchema,
   kind: z.enum(["text", "image"]),
   text: z
@@ -46,8 +46,9 @@ const tileSchema = z.object({
 
 export type Tile = z.infer<typeof tileSchema>;
 
-function isValidBoardName(name: string): boolean {
-  return name.trim() !== "" && !exceedsGraphemeLimit(name, MAX_BOARD_NAME_LENGTH);
+export function getBoardNameError(name: string): "empty" | "tooLong" | null {
+  if (name.trim() === "") return "empty";
+  return exceedsGraphemeLimit(name, MAX_BOARD_NAME_LENGTH) ? "tooLong" : null;
 }
 
 function hasUniqueIds(tiles: readonly Tile[]): boolean {
@@ -56,7 +57,7 @@ function hasUniqueIds(tiles: readonly Tile[]): boolean {
 
 const boardFieldsSchema = z.object({
   id: idSchema,
-  name: z.string().refine(isValidBoardName, {
+  name: z.string().refine((name) => getBoardNameError(name) === null, {
     error: `Invalid name: expected 1 to ${MAX_BOARD_NAME_LENGTH} characters`,
   }),
   tiles: z.array(tileSchema).refine(hasUniqueIds, { error: "Invalid tiles: expected unique ids" }),
@@ -75,6 +76,22 @@ export const visionBoardSchema = boardFieldsSchema.refine(
   (board) => !exceedsBoardSizeLimit(board),
   { error: `Invalid board: expected at most ${MAX_BOARD_BYTES} bytes of JSON` },
 );
+
+/** Each new board takes the next preset color, so that neighbors on the shelf differ. */
+export function createVisionBoard(
+  fields: Pick<VisionBoard, "id" | "name">,
+  boardCount: number,
+  now: Date,
+): VisionBoard {
+  const timestamp = now.toISOString();
+  return boardFieldsSchema.parse({
+    ...fields,
+    tiles: [],
+    backgroundColor: BOARD_COLORS[boardCount % BOARD_COLORS.length]?.color,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+  });
+}
 
 /** Oldest first, so that an edit does not move a board. */
 export function compareVisionBoards(first: VisionBoard, second: VisionBoard): number {

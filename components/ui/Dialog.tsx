@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
+import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SHADOWS } from "@/constants/colors";
@@ -26,6 +26,7 @@ export default function Dialog({ title, message, onClose, children }: Props): Re
       <View style={[styles.center, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <Animated.View
           entering={FadeIn.duration(180)}
+          exiting={FadeOut.duration(150)}
           style={[styles.panel, { backgroundColor: colors.raisedBackground }]}
         >
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">

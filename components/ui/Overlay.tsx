@@ -2,7 +2,7 @@ import { Portal } from "@rn-primitives/portal";
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useId } from "react";
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, { FadeIn } from "react-native-reanimated";
+import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 
 import { useAppStore } from "@/contexts/StoreContext";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -57,6 +57,7 @@ export default function Overlay({
       >
         <Animated.View
           entering={FadeIn.duration(180)}
+          exiting={FadeOut.duration(150)}
           style={[StyleSheet.absoluteFill, isDimmed && { backgroundColor: colors.backdrop }]}
         >
           <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.backdrop} />

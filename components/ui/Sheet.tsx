@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   SlideInDown,
+  SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -69,6 +70,7 @@ export default function Sheet({
       </View>
       <Animated.View
         entering={SlideInDown.duration(260)}
+        exiting={SlideOutDown.duration(180)}
         style={[styles.frame, size === "full" && styles.fill, size === "preview" && styles.limited]}
       >
         <Animated.View

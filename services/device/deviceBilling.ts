@@ -1,17 +1,21 @@
-import { type Billing, BillingError } from "@/services/billing";
+import { openURL } from "expo-linking";
+import { Platform } from "react-native";
+
+import { storeBillingModule } from "@/modules/store-billing";
+import type { Billing } from "@/services/billing";
 import type { Services } from "@/services/services";
 
-function rejectAsUnavailable(): Promise<never> {
-  return Promise.reject(new BillingError({ type: "unavailable" }));
-}
+import { APP_STORE_PROTOCOL } from "./billing/appStoreProtocol";
+import { PLAY_PROTOCOL } from "./billing/playProtocol";
+import { createStoreBilling } from "./billing/storeBilling";
 
-export function createDeviceBilling(_services: Pick<Services, "clock" | "networkStatus">): Billing {
-  return {
-    getProducts: rejectAsUnavailable,
-    purchase: rejectAsUnavailable,
-    restore: rejectAsUnavailable,
-    getCurrentEntitlements: rejectAsUnavailable,
-    addChangeListener: () => () => {},
-    openSubscriptionPage: rejectAsUnavailable,
-  };
+export function createDeviceBilling({
+  networkStatus,
+}: Pick<Services, "clock" | "networkStatus">): Billing {
+  return createStoreBilling({
+    nativeModule: storeBillingModule,
+    protocol: Platform.OS === "ios" ? APP_STORE_PROTOCOL : PLAY_PROTOCOL,
+    networkStatus,
+    openUrl: openURL,
+  });
 }

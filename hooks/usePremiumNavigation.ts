@@ -3,7 +3,7 @@ import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useIsPremium } from "./useIsPremium";
 
 type PaywallParams = NonNullable<ReactNavigation.RootParamList["Paywall"]>;
-type PremiumDestination = NonNullable<PaywallParams["destination"]>;
+export type PremiumDestination = NonNullable<PaywallParams["destination"]>;
 
 /** Returns `openPremiumScreen`, which opens `destination`, through the Paywall for a free user. */
 export function usePremiumNavigation(): (destination: PremiumDestination) => void {

@@ -1,3 +1,25 @@
-export default function LegalScreen(): null {
-  return null;
+import type { ReactElement } from "react";
+
+import type { RootScreenProps } from "@/app/navigation/routes";
+import BackHeader from "@/components/layout/BackHeader";
+import PageLayout from "@/components/layout/PageLayout";
+import { PRIVACY_STATEMENT, TERMS_OF_USE } from "@/components/settings/legalDocuments";
+import LegalText from "@/components/settings/LegalText";
+import LicenseList from "@/components/settings/LicenseList";
+
+const PAGE_TITLES = { terms: "Terms of use", privacy: "Privacy", licenses: "Licenses" };
+
+export default function LegalScreen({ route }: RootScreenProps<"Legal">): ReactElement {
+  const { page } = route.params;
+  return (
+    <PageLayout
+      header={<BackHeader title={PAGE_TITLES[page]} />}
+      isGrouped={page === "licenses"}
+      isScrollable
+    >
+      {page === "terms" && <LegalText document={TERMS_OF_USE} />}
+      {page === "privacy" && <LegalText document={PRIVACY_STATEMENT} />}
+      {page === "licenses" && <LicenseList />}
+    </PageLayout>
+  );
 }

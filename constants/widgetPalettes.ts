@@ -4,12 +4,12 @@ export const WIDGET_PALETTES = {
   mint: { name: "Mint", colors: ["#D9F0E5", "#8CC7B5"] },
   pine: { name: "Pine", colors: ["#1D4045", "#0E2226"] },
   lilac: { name: "Lilac", colors: ["#E6E1FA", "#B7A8E3"] },
-  dusk: { name: "Dusk", colors: ["#2A2F5C", "#633F75", "#9A4A62"] },
+  dusk: { name: "Dusk", colors: ["#2A2F5C", "#5C3A70", "#863F58"] },
   honey: { name: "Honey", colors: ["#FFF1CC", "#F4CB7C"] },
   sky: { name: "Sky", colors: ["#DEEEFA", "#98C2E8"] },
   midnight: { name: "Midnight", colors: ["#141B33", "#2B3A6B"] },
   blush: { name: "Blush", colors: ["#FBE4E4", "#F0B3BF"] },
-  clay: { name: "Clay", colors: ["#9C4A2F", "#6B2C22"] },
+  clay: { name: "Clay", colors: ["#8A3F28", "#5F261E"] },
   paper: { name: "Paper", colors: ["#F8F3E8", "#E9DEC8"] },
   ocean: { name: "Ocean", colors: ["#0F5E73", "#123A63", "#151F45"] },
   sage: { name: "Sage", colors: ["#DDE5D0", "#AFC2A0"] },
@@ -47,3 +47,7 @@ export const WALLPAPER_COLORS = {
 
 /** How a tinted Home Screen draws a widget: its own dark panel, and the content in one color. */
 export const TINTED_PREVIEW_COLORS = { surface: "#22343A", content: "#DDF1EE" };
+
+/** Its first part outlines a bare widget on a background of the same color. */
+export const WIDGET_SHADOW =
+  "0 0 0 1px rgba(127, 137, 135, 0.14), 0 5px 14px rgba(10, 22, 23, 0.12)";

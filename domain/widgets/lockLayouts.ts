@@ -49,9 +49,10 @@ function arrangeCircle(lockStyle: LockStyle, glyphPath: string | null): Arrangem
   const content = insetBox(CIRCLE_BOUNDS, backdrop.length > 0 ? 4 : 1);
   const glyphSize = lockStyle === "emblem" ? 20 : 15;
   const glyphBox = alignSquare(insetBox(CIRCLE_BOUNDS, 7), glyphSize, 0.5, 0);
-  const belowGlyph = { top: glyphBox.y + glyphSize - content.y, bottom: 7 };
+  const textInsets =
+    glyphPath === null ? { top: 8, bottom: 8 } : { top: glyphBox.y + glyphSize, bottom: 8 };
   return {
-    textBox: glyphPath === null ? content : insetBox(content, belowGlyph),
+    textBox: insetBox(CIRCLE_BOUNDS, textInsets),
     textCircle: content,
     alignment: "center",
     verticalAlignment: "center",

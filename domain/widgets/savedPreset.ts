@@ -8,18 +8,19 @@ import { exceedsUtf8Limit } from "@/utils/text";
 
 import { widgetDesignSchema } from "./widgetDesign";
 
-function isValidPresetName(name: string): boolean {
-  return (
-    name.trim() !== "" &&
-    !exceedsGraphemeLimit(name, MAX_PRESET_NAME_LENGTH) &&
-    !exceedsUtf8Limit(name, MAX_AFFIRMATION_BYTES)
-  );
+/** Returns the message to show under the name field, or null for a valid name. */
+export function getPresetNameError(name: string): string | null {
+  if (name.trim() === "") return "Give your preset a name.";
+  const isTooLong =
+    exceedsGraphemeLimit(name, MAX_PRESET_NAME_LENGTH) ||
+    exceedsUtf8Limit(name, MAX_AFFIRMATION_BYTES);
+  return isTooLong ? `Use ${MAX_PRESET_NAME_LENGTH} characters or fewer.` : null;
 }
 
 /** A Home Screen design that the user named. Names need not be unique. */
 export const savedPresetSchema = z.object({
   id: idSchema,
-  name: z.string().refine(isValidPresetName, {
+  name: z.string().refine((name) => getPresetNameError(name) === null, {
     error: `Invalid name: expected 1 to ${MAX_PRESET_NAME_LENGTH} characters`,
   }),
   design: widgetDesignSchema,

@@ -25,7 +25,7 @@ export interface SlotSource {
 }
 
 export function resolveSlotSource(
-  { affirmationId, rotateFrom }: WidgetConfig,
+  { affirmationId, rotateFrom }: Pick<WidgetConfig, "affirmationId" | "rotateFrom">,
   { affirmations, categories }: Collection,
 ): SlotSource {
   const filter = resolveSource(parseSourceKey(rotateFrom), categories);

@@ -4,13 +4,11 @@ import { MAX_POOL_BYTES, MAX_POOL_SIZE } from "@/constants/widgetLimits";
 import type { Affirmation } from "@/domain/collection/affirmation";
 
 import { type AffirmationFitter, type FittedAffirmation, getAffirmationFitter } from "./fitCache";
-import type { TextBlock } from "./renderSpec";
 import { SECONDS_PER_HOUR } from "./rotation";
 import { type Collection, resolveSlotSource } from "./slotSource";
 import { compileLockedSlot, compileWidget } from "./specCompiler";
-import type { TextArea } from "./textArea";
-import { fitWidgetText, toTextBlock } from "./textFitting";
 import { getEffectiveConfig, type WidgetConfig } from "./widgetConfig";
+import { fitPlaceholder } from "./widgetDrawing";
 import { getAvailableSlotIds, type WidgetSlotId } from "./widgetSlots";
 import {
   EMPTY_WIDGET_MESSAGE,
@@ -20,8 +18,6 @@ import {
   WIDGET_SNAPSHOT_VERSION,
   type WidgetSnapshot,
 } from "./widgetSnapshot";
-
-const PLACEHOLDER_FONT_SIZES = { maxFontSize: 17, fallbackFontSize: 7 };
 
 export interface SnapshotInput extends Collection {
   widgetConfigs: readonly WidgetConfig[];
@@ -75,12 +71,6 @@ function createPoolEntry({ source, fit }: FittedAffirmation, context: BuildConte
   context.textIndexes.set(source.id, textIndex);
   const { displayText, ...layout } = fit;
   return displayText === source.text ? { textIndex, ...layout } : { textIndex, ...fit };
-}
-
-function fitPlaceholder(message: string, textArea: TextArea): TextBlock {
-  const maxFontSize = Math.min(textArea.maxFontSize, PLACEHOLDER_FONT_SIZES.maxFontSize);
-  const area = { ...textArea, ...PLACEHOLDER_FONT_SIZES, maxFontSize, textTransform: undefined };
-  return toTextBlock(fitWidgetText(message, area));
 }
 
 function buildLockedSlot(id: WidgetSlotId): SlotSnapshot {

@@ -21,6 +21,7 @@ const LETTER_HALF_HEIGHT = 0.4;
 const MAX_SPACE_WIDTH = 0.5;
 
 const BALANCING_STEP_COUNT = 5;
+const MAX_FREE_HEIGHT_RATIO = 0.4;
 
 export type TextFit = Required<Omit<PoolEntry, "textIndex">>;
 
@@ -152,13 +153,22 @@ export function canFitText(text: string, area: TextArea): boolean {
   return wrapInArea(segmentText(displayText, area), area, minFontSize) !== null;
 }
 
+/** A large automatic size must leave part of the height free. The smallest may use all of it. */
+function isCrowded({ lineRanges, fontSize }: TextFit, area: TextArea): boolean {
+  const { minFontSize, maxFontSize, lineHeightRatio, textBox } = area;
+  if (fontSize <= minFontSize || lineRanges.length === 1) return false;
+  const freeRatio =
+    (MAX_FREE_HEIGHT_RATIO * (fontSize - minFontSize)) / (maxFontSize - minFontSize);
+  return lineRanges.length * fontSize * lineHeightRatio > textBox.height * (1 - freeRatio);
+}
+
 /** Wraps the normalized `text` at the largest size that fits, and ellipsizes it if none does. */
 export function fitWidgetText(text: string, area: TextArea): TextFit {
   const displayText = transformText(text, area);
   const words = segmentText(displayText, area);
   for (let fontSize = area.maxFontSize; fontSize >= area.fallbackFontSize; fontSize -= 1) {
     const fit = createFit(displayText, words, area, fontSize);
-    if (fit) return fit;
+    if (fit && !isCrowded(fit, area)) return fit;
   }
   return truncateToFit(displayText, area);
 }

@@ -43,11 +43,7 @@ export function createWidgetConfig(
 }
 
 export function isDefaultWidgetConfig(config: WidgetConfig): boolean {
-  return (
-    config.affirmationId === null &&
-    config.rotateFrom === "all" &&
-    isSameDesign(config, DEFAULT_WIDGET_DESIGN)
-  );
+  return isSameConfig(config, createWidgetConfig(config.id));
 }
 
 export function getSavedConfig(
@@ -70,14 +66,26 @@ export function getEffectiveConfig(
   return createWidgetConfig(slotId, { affirmationId, rotateFrom });
 }
 
-/** Applies `changes` to the slots in `slotIds`. Every other record keeps its identity. */
-export function changeWidgetConfigs(
-  configs: readonly WidgetConfig[],
-  slotIds: readonly WidgetSlotId[],
+export function changeWidgetConfig(
+  config: WidgetConfig,
   changes: WidgetConfigChanges,
+): WidgetConfig {
+  return createWidgetConfig(config.id, { ...config, ...changes });
+}
+
+export function isSameConfig(first: WidgetConfig, second: WidgetConfig): boolean {
+  return (
+    first.affirmationId === second.affirmationId &&
+    first.rotateFrom === second.rotateFrom &&
+    isSameDesign(first, second)
+  );
+}
+
+/** Replaces or adds each of `replacements`. Every other record keeps its identity. */
+export function replaceWidgetConfigs(
+  configs: readonly WidgetConfig[],
+  replacements: readonly WidgetConfig[],
 ): WidgetConfig[] {
-  return [
-    ...configs.filter(({ id }) => !slotIds.includes(id)),
-    ...slotIds.map((id) => createWidgetConfig(id, { ...getSavedConfig(configs, id), ...changes })),
-  ];
+  const replacedIds = replacements.map(({ id }) => id);
+  return [...configs.filter(({ id }) => !replacedIds.includes(id)), ...replacements];
 }

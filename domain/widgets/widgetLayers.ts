@@ -55,6 +55,15 @@ export function toUnitFrame(box: Box, size: Size): UnitFrame {
   };
 }
 
+export function toBox({ x, y, width, height }: UnitFrame, size: Size): Box {
+  return {
+    x: x * size.width,
+    y: y * size.height,
+    width: width * size.width,
+    height: height * size.height,
+  };
+}
+
 /** Converts absolute M, L, C and Z path data in `viewBox` to commands from 0 to 1. */
 export function parsePath(pathData: string, viewBox: Size = GLYPH_BOX): PathCommand[] {
   return (pathData.match(/[MLCZ][^MLCZ]*/g) ?? []).map((command) => ({

@@ -48,3 +48,20 @@ export function isHomeKind(kind: WidgetKind): boolean {
 export function getAvailableSlotIds(supportsLockScreen: boolean): WidgetSlotId[] {
   return WIDGET_SLOT_IDS.filter((id) => supportsLockScreen || isHomeKind(WIDGET_SLOTS[id].kind));
 }
+
+/** Returns the slot whose stored config holds the source of `slotId`. */
+export function getSourceSlotId(slotId: WidgetSlotId, isPremium: boolean): WidgetSlotId {
+  return isPremium ? slotId : (WIDGET_SLOTS[slotId].freeSourceSlotId ?? slotId);
+}
+
+export const SMALL_LOCK_SLOT_IDS = WIDGET_SLOT_IDS.filter(
+  (id) => WIDGET_SLOTS[id].kind === "lock-small",
+);
+
+/** In the order in which the app lists them. */
+export const HOME_SLOT_IDS: readonly WidgetSlotId[] = ["home-medium", "home-small"];
+export const LOCK_SLOT_IDS: readonly WidgetSlotId[] = [
+  ...SMALL_LOCK_SLOT_IDS,
+  "lock-rect",
+  "lock-inline",
+];

@@ -14,9 +14,8 @@ function getLeadingContext(text: string): string {
   const ending = text.slice(-CONTEXT_CODE_UNITS);
   const spaceIndex = ending.search(/\s/);
   if (spaceIndex >= 0) return `…${ending.slice(spaceIndex).trimStart()}`;
-  // The slice can split its first grapheme, so that one is dropped.
-  const graphemes = [...splitGraphemes(ending)].slice(1);
-  return `…${graphemes.slice(-UNSPACED_CONTEXT_LENGTH).join("")}`;
+  const context = [...splitGraphemes(text)].slice(-UNSPACED_CONTEXT_LENGTH).join("");
+  return context === text ? text : `…${context}`;
 }
 
 /** Returns one line of `body`: around the first match of `query`, or else from the start. */

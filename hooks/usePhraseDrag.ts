@@ -9,6 +9,7 @@ import {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { PHRASE_HIT_SLOP } from "@/constants/cloudLimits";
 import type { CloudPhrase } from "@/domain/cloud/cloudLayout";
 import { getPhrasePosition, type PhrasePath } from "@/domain/cloud/cloudMotion";
 import type { Point } from "@/domain/cloud/phraseBox";
@@ -16,6 +17,8 @@ import { clampToStage } from "@/domain/cloud/phraseDrop";
 import type { Size } from "@/utils/geometry";
 
 import type { CloudAnimation } from "./useCloudAnimation";
+
+const DRAG_SCALE_INCREASE = 0.06;
 
 interface PhraseDrag {
   dragGesture: PanGesture;
@@ -45,6 +48,7 @@ export function usePhraseDrag(
       transform: [
         { translateX: x + (dragPosition.get().x - x) * weight },
         { translateY: y + (dragPosition.get().y - y) * weight },
+        { scale: 1 + DRAG_SCALE_INCREASE * weight },
       ],
     };
   });
@@ -58,6 +62,7 @@ export function usePhraseDrag(
 
   const dragGesture = Gesture.Pan()
     .withTestId(`phrase-drag-${id}`)
+    .hitSlop(PHRASE_HIT_SLOP)
     .onStart(({ translationX, translationY }) => {
       dragOrigin.set(getPhrasePosition(currentPath.get(), weights.get(), cycleProgress.get()));
       followPointer(translationX, translationY);

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { PHRASE_GAP } from "@/constants/cloudLimits";
+import { PHRASE_HIT_SLOP } from "@/constants/cloudLimits";
 import { HIGHLIGHT_COLOR } from "@/constants/cloudSkies";
 import { SHADOWS } from "@/constants/colors";
 import { FONT_FAMILIES } from "@/constants/fonts";
@@ -17,7 +17,7 @@ import type { CloudAnimation } from "@/hooks/useCloudAnimation";
 import { usePhraseDrag } from "@/hooks/usePhraseDrag";
 import type { Size } from "@/utils/geometry";
 
-const TAP_TOLERANCE = 8;
+const TAP_TOLERANCE = 10;
 const LONG_PRESS_DURATION_MS = 400;
 const MOVE_DISTANCE = 60;
 const MOVE_ACTIONS = [
@@ -57,25 +57,20 @@ export default function FloatingPhrase({
 }: Props): ReactElement {
   const { id, text, lines, width, height, fontSize, lineHeight } = phrase;
   const { dragGesture, positionStyle } = usePhraseDrag(phrase, path, stageSize, animation, onDrop);
-  const hitSlop = PHRASE_GAP / 2;
   const longPressGesture = Gesture.LongPress()
     .withTestId(`phrase-long-press-${id}`)
-    .hitSlop(hitSlop)
+    .hitSlop(PHRASE_HIT_SLOP)
     .minDuration(LONG_PRESS_DURATION_MS)
     .maxDistance(TAP_TOLERANCE)
     .onStart(() => scheduleOnRN(onExpand));
   const tapGesture = Gesture.Tap()
     .withTestId(`phrase-tap-${id}`)
-    .hitSlop(hitSlop)
+    .hitSlop(PHRASE_HIT_SLOP)
     .maxDistance(TAP_TOLERANCE)
     .onEnd((_event, isSuccess) => {
       if (isSuccess) scheduleOnRN(onHighlight);
     });
-  const gesture = Gesture.Race(
-    dragGesture.hitSlop(hitSlop).minDistance(TAP_TOLERANCE),
-    longPressGesture,
-    tapGesture,
-  );
+  const gesture = Gesture.Race(dragGesture, longPressGesture, tapGesture);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const move = MOVE_ACTIONS.find(({ name }) => name === nativeEvent.actionName);

@@ -70,7 +70,9 @@ export default function ImportPreviewSheet({
   const newCategoryCount = findNewCategoryNames(selectedRows, categories).length;
   const infoMessages = [...skipMessages];
   if (newCategoryCount > 0) {
-    infoMessages.push(`${formatCount(newCategoryCount, "category", "categories")} will be created.`);
+    infoMessages.push(
+      `${formatCount(newCategoryCount, "category", "categories")} will be created.`,
+    );
   }
   const uncategorizedCount = newRows.filter((row) => row.categoryName === null).length;
   const header = (

@@ -8,7 +8,7 @@ const LINE_HEIGHT_RATIO = 1.3;
 const MAX_LINE_COUNT = 3;
 const HORIZONTAL_PADDING = 12;
 const VERTICAL_PADDING = 6;
-/** With `PHRASE_GAP` around it, this is the height of a touch target. */
+/** With `PHRASE_HIT_SLOP` around it, this is the height of a touch target. */
 const MIN_HEIGHT = 38;
 /** Allows for the space that breaking between words leaves at the end of a line. */
 const WRAP_TOLERANCE = 1.25;

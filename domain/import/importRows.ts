@@ -11,8 +11,12 @@ export interface ImportRow {
   categoryName: string | null;
 }
 
-/** Control characters other than tab and line feed, byte order marks and lone surrogates. */
-const INVALID_CHARACTERS = /[\0-\x08\x0B-\x1F\x7F-\x9F\uFEFF\p{Cs}]/gu;
+/**
+ * Control characters other than tab and line feed, byte order marks and lone surrogates. The
+ * group captures a surrogate pair, which is valid.
+ */
+const INVALID_CHARACTERS =
+  /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0-\x08\x0B-\x1F\x7F-\x9F\uFEFF\uD800-\uDFFF]/g;
 
 /** Matches unless the text is only whitespace, invisible characters, separators or a rule. */
 const CONTENT_PATTERN = /[^\s\0-\x1F\u200B-\u200F\u2060,;"*_=–—-]/;
@@ -26,7 +30,7 @@ export function normalizeLineBreaks(text: string): string {
 }
 
 export function sanitizeText(text: string): string {
-  return text.replace(INVALID_CHARACTERS, "").trim();
+  return text.replace(INVALID_CHARACTERS, "$1").trim();
 }
 
 /** Yields the lines of `text` that have content, one at a time. Line breaks must be "\n". */

@@ -2,8 +2,9 @@ import { hasContent, type ImportRow, sanitizeText } from "./importRows";
 
 const LIST_MARKERS = [
   /[•◦▪▫‣⁃●○■□·∙・\uF0B7☐☑☒✓✔✅]\uFE0F?/,
-  /[-–—*+>](?=\s|$)/,
-  /[-–—](?=\p{L})/u,
+  /[*+>](?=\s|$)/,
+  // A dash before a digit is a minus sign.
+  /[-–—](?!\d)/,
   /\[[ xX]?\]/,
   /\(?\d{1,3}\)/,
   /\d{1,3}\.(?![\d.])/,
@@ -14,7 +15,6 @@ const LIST_MARKERS = [
 ];
 const LIST_PREFIX_PATTERN = new RegExp(
   `^(?:(?:${LIST_MARKERS.map((marker) => marker.source).join("|")})\\s*){1,3}`,
-  "u",
 );
 
 const QUOTE_PAIRS = ['""', "“”", "''", "‘’", "«»", "»«", "„“", "„”", "””", "「」", "『』"];

@@ -21,6 +21,7 @@ export function setTextScale(page, scale) {
         const { fontSize, lineHeight } = getComputedStyle(element);
         const factor = Math.min(requestedScale, getScaleLimit(element));
         element.dataset.textIndex = index;
+        if (factor === 1) return "";
         return `[data-text-index="${index}"] {
         font-size: calc(${fontSize} * ${factor}) !important;
         line-height: calc(${lineHeight} * ${factor}) !important;

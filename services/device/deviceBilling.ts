@@ -9,9 +9,7 @@ import { APP_STORE_PROTOCOL } from "./billing/appStoreProtocol";
 import { PLAY_PROTOCOL } from "./billing/playProtocol";
 import { createStoreBilling } from "./billing/storeBilling";
 
-export function createDeviceBilling({
-  networkStatus,
-}: Pick<Services, "clock" | "networkStatus">): Billing {
+export function createDeviceBilling({ networkStatus }: Pick<Services, "networkStatus">): Billing {
   return createStoreBilling({
     nativeModule: storeBillingModule,
     protocol: Platform.OS === "ios" ? APP_STORE_PROTOCOL : PLAY_PROTOCOL,

@@ -6,7 +6,6 @@ import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, getItemAsync, setItemAsync } from 
 import { shareAsync } from "expo-sharing";
 import { captureRef } from "react-native-view-shot";
 
-import type { Clock } from "@/services/clock";
 import type { NetworkStatus } from "@/services/networkStatus";
 import type { Services } from "@/services/services";
 
@@ -17,13 +16,12 @@ import { createDevicePhotoLibrary } from "./devicePhotoLibrary";
 import { createDeviceWidgetBridge } from "./deviceWidgetBridge";
 
 export function createDeviceServices(): Services {
-  const clock: Clock = { getNow: () => new Date() };
   const networkStatus: NetworkStatus = {
     isOnline: async () => (await getNetworkStateAsync()).isInternetReachable !== false,
   };
   return {
-    billing: createDeviceBilling({ clock, networkStatus }),
-    clock,
+    billing: createDeviceBilling({ networkStatus }),
+    clock: { getNow: () => new Date() },
     documentPicker: createDeviceDocumentPicker(),
     fileStorage: createDeviceFileStorage(),
     idGenerator: { createId: randomUUID },

@@ -15,6 +15,12 @@ export function truncateGraphemes(text: string, maxLength: number): string {
   return text.slice(0, endOffset);
 }
 
+function countCodePoints(text: string): number {
+  return text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g, "_").length;
+}
+
 export function exceedsGraphemeLimit(text: string, maxLength: number): boolean {
+  // A grapheme has at least one code point, and counting those is far cheaper than segmenting.
+  if (text.length <= maxLength || countCodePoints(text) <= maxLength) return false;
   return truncateGraphemes(text, maxLength).length < text.length;
 }

@@ -29,11 +29,13 @@ export default function ProgramOverview({ program, status }: Props): ReactElemen
         <BrandMark size={56} color={colors.primaryColor} />
       </View>
       {status.isStarted ? (
-        <View style={styles.progress}>
-          <ProgressBar label={`${program.title} progress`} progress={status.completedFraction} />
+        <View style={[styles.progress, { backgroundColor: colors.raisedBackground }]}>
           <AppText variant="detailStrong" color="primaryColor">
             {formatProgramPosition(status)}
           </AppText>
+          <View style={styles.bar}>
+            <ProgressBar label={`${program.title} progress`} progress={status.completedFraction} />
+          </View>
         </View>
       ) : (
         <AppText variant="detail">{program.description}</AppText>
@@ -46,5 +48,13 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.lg, padding: SPACING.screen, borderRadius: RADII.sheet },
   titleRow: { flexDirection: "row", gap: SPACING.md },
   titles: { flex: 1, gap: 6 },
-  progress: { gap: SPACING.sm },
+  progress: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.control,
+  },
+  bar: { flex: 1 },
 });

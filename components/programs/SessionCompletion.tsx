@@ -35,6 +35,7 @@ export default function SessionCompletion({ location, status }: Props): ReactEle
         <Button
           label="Open your journal"
           variant="plain"
+          isCompact
           onPress={() => navigation.dispatch(StackActions.popTo("Tabs", { screen: "Journal" }))}
         />
       )}
@@ -77,7 +78,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     width: "100%",
-    aspectRatio: 1.6,
+    aspectRatio: 1.5,
     overflow: "hidden",
     borderRadius: RADII.card,
   },

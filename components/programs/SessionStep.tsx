@@ -6,12 +6,11 @@ import BackHeader from "@/components/layout/BackHeader";
 import EditorLayout from "@/components/layout/EditorLayout";
 import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
-import LabeledSection from "@/components/ui/LabeledSection";
 import ProgressBar from "@/components/ui/ProgressBar";
 import TextField from "@/components/ui/TextField";
 import { SPACING } from "@/constants/spacing";
 import { useAppStore } from "@/contexts/StoreContext";
-import { formatProgramDay, type StepLocation } from "@/domain/programs/program";
+import type { StepLocation } from "@/domain/programs/program";
 import { useDraftEditor } from "@/hooks/useDraftEditor";
 import { playLightHaptic } from "@/utils/haptics";
 
@@ -49,7 +48,7 @@ export default function SessionStep({ location, runNumber, onComplete }: Props):
     <>
       {(!isBlank || editor.isChangeRefused) && <DraftStatus editor={editor} />}
       {isBlank && (
-        <Button label="Complete without writing" variant="plain" onPress={completeStep} />
+        <Button label="Complete without writing" variant="plain" isCompact onPress={completeStep} />
       )}
       <Button
         label="Save to journal"
@@ -60,17 +59,27 @@ export default function SessionStep({ location, runNumber, onComplete }: Props):
     </>
   );
   return (
-    <EditorLayout header={<BackHeader title={formatProgramDay(location)} />} footer={footer}>
+    <EditorLayout header={<BackHeader title={program.title} />} footer={footer}>
       <View style={styles.group}>
         <ProgressBar label={position} progress={stepNumber / day.steps.length} />
-        <AppText variant="detailMedium" color="secondaryText">
-          {`${position} · ${day.title}`}
-        </AppText>
+        <View style={styles.positionRow}>
+          <AppText variant="detailStrong" color="primaryColor" style={styles.dayTitle}>
+            {`Day ${day.day} · ${day.title}`}
+          </AppText>
+          <AppText variant="detail" color="secondaryText">
+            {position}
+          </AppText>
+        </View>
+        {stepNumber === 1 && (
+          <AppText variant="detail" color="secondaryText">
+            {day.introduction}
+          </AppText>
+        )}
       </View>
-      {stepNumber === 1 && <AppText color="secondaryText">{day.introduction}</AppText>}
       <AppText role="heading" variant="heading">
         {step.prompt}
       </AppText>
+      <StepAffirmation program={program} text={step.affirmation} />
       <TextField
         label="Your reflection"
         placeholder="Take your time…"
@@ -80,13 +89,18 @@ export default function SessionStep({ location, runNumber, onComplete }: Props):
         value={editor.draft.body}
         onChangeText={(body) => editor.changeDraft({ body })}
       />
-      <LabeledSection label="Affirmation">
-        <StepAffirmation program={program} text={step.affirmation} />
-      </LabeledSection>
     </EditorLayout>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
+  positionRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: SPACING.md,
+    marginTop: SPACING.xs,
+  },
+  dayTitle: { flexShrink: 1 },
 });

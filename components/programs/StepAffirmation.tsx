@@ -34,7 +34,7 @@ export default function StepAffirmation({ program, text }: Props): ReactElement 
 
   return (
     <View style={[styles.card, { backgroundColor: tintColor }]}>
-      <AppText variant="userText" color="primaryColor" style={styles.text}>
+      <AppText variant="userText" style={styles.text}>
         {text}
       </AppText>
       {isInCollection ? (

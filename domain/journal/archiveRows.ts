@@ -23,9 +23,8 @@ export function buildArchiveRows(entries: readonly JournalEntry[]): ArchiveRow[]
   let monthRow: Extract<ArchiveRow, { type: "month" }> | undefined;
   let previousDate = "";
   for (const entry of entries) {
-    const monthKey = `month:${getYearMonth(entry.date)}`;
-    if (monthRow?.key !== monthKey) {
-      monthRow = { type: "month", key: monthKey, date: entry.date, entryCount: 0 };
+    if (!monthRow || !entry.date.startsWith(monthRow.key)) {
+      monthRow = { type: "month", key: getYearMonth(entry.date), date: entry.date, entryCount: 0 };
       rows.push(monthRow);
     }
     monthRow.entryCount += 1;

@@ -38,6 +38,7 @@ test("first day", async ({ page }) => {
   );
   await captureScreen(page, "session-draft");
   await pressButton(page, "Save to journal");
+  await page.getByText("Saved to your journal").waitFor();
   await page.getByText("Saved to your journal").waitFor({ state: "hidden" });
   await captureScreen(page, "session-day-complete");
 });

@@ -67,7 +67,7 @@ export function useRestoreFlow(): RestoreFlow {
   }
 
   async function startRestore(mode: RestoreMode): Promise<void> {
-    if (step.name !== "preview") return;
+    if (step.name !== "preview" || step.activeMode) return;
     setStep({ ...step, activeMode: mode, hasFailed: false });
     const summary = await restoreBackup(step.stagedBackup, mode);
     setStep(summary ? { name: "result", summary } : { ...step, hasFailed: true });

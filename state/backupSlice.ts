@@ -38,6 +38,7 @@ export interface BackupSlice {
 
 export function createBackupSlice({ services, getState }: SliceContext): BackupSlice {
   const { clock, fileStorage, shareSheet } = services;
+  let isRestoring = false;
 
   async function loadAllSections(): Promise<void> {
     await getState().loadSections(SECTION_NAMES);
@@ -64,7 +65,24 @@ export function createBackupSlice({ services, getState }: SliceContext): BackupS
     return isSaved ? { status: "saved", file } : { status: "cancelled" };
   }
 
+  async function storeBackup(
+    { backup, stagedFileNames }: StagedBackup,
+    mode: RestoreMode,
+  ): Promise<RestoreSummary> {
+    await loadAllSections();
+    await yieldToEventLoop();
+    const storedPhotoNames = new Set(fileStorage.listFileNames("photos"));
+    const options = { mode, now: clock.getNow(), stagedFileNames, storedPhotoNames };
+    const { data, summary } = planRestore(getState(), backup, options);
+    await getState().replaceData(data);
+    // An Undo that is still offered refers to the data before the restore.
+    getState().dismissToast();
+    return summary;
+  }
+
   function discardBackup({ stagedFileNames }: StagedBackup): void {
+    // The data that is being stored may refer to these photos.
+    if (isRestoring) return;
     try {
       removeStagedPhotos(fileStorage, stagedFileNames, getReferencedPhotoNames(getState()));
     } catch {
@@ -105,23 +123,12 @@ export function createBackupSlice({ services, getState }: SliceContext): BackupS
     },
 
     async restoreBackup(stagedBackup, mode) {
-      try {
-        await loadAllSections();
-        await yieldToEventLoop();
-        const { data, summary } = planRestore(getState(), stagedBackup.backup, {
-          mode,
-          now: clock.getNow(),
-          stagedFileNames: stagedBackup.stagedFileNames,
-          storedPhotoNames: new Set(fileStorage.listFileNames("photos")),
-        });
-        await getState().replaceData(data);
-        // An Undo that is still offered refers to the data before the restore.
-        getState().dismissToast();
-        discardBackup(stagedBackup);
-        return summary;
-      } catch {
-        return null;
-      }
+      if (isRestoring) return null;
+      isRestoring = true;
+      const summary = await storeBackup(stagedBackup, mode).catch(() => null);
+      isRestoring = false;
+      if (summary) discardBackup(stagedBackup);
+      return summary;
     },
 
     dismissBackupReminder() {

@@ -13,7 +13,11 @@ import { useAppStore } from "@/contexts/StoreContext";
 import { SECTION_NAMES } from "@/domain/appData";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
 
-const DATE_OPTIONS: Intl.DateTimeFormatOptions = { year: "numeric", month: "short", day: "numeric" };
+const DATE_OPTIONS: Intl.DateTimeFormatOptions = {
+  year: "numeric",
+  month: "short",
+  day: "numeric",
+};
 
 export default function BackupScreen({ navigation }: RootScreenProps<"Backup">): ReactElement {
   const dateFormatter = useDateFormatter(DATE_OPTIONS);

@@ -46,8 +46,16 @@ export default function RestoreScreen({
           <RestoreFilePrompt failure={step.failure} isPicking={step.isPicking} onPick={pickFile} />
         )}
         {step.name === "reading" && (
-          <EmptyState icon="document-text-outline" title="Reading your backup" message={step.fileName}>
-            <TransferProgress label="Checking the file" progress={readProgress} onCancel={cancelReading} />
+          <EmptyState
+            icon="document-text-outline"
+            title="Reading your backup"
+            message={step.fileName}
+          >
+            <TransferProgress
+              label="Checking the file"
+              progress={readProgress}
+              onCancel={cancelReading}
+            />
           </EmptyState>
         )}
         {step.name === "preview" && (

@@ -88,7 +88,11 @@ export default function RestorePreview({
           />
         )}
         {isFreshInstall ? (
-          <Button label="Restore" {...getBusyProps("replace")} onPress={() => onRestore("replace")} />
+          <Button
+            label="Restore"
+            {...getBusyProps("replace")}
+            onPress={() => onRestore("replace")}
+          />
         ) : (
           <>
             <View style={styles.choice}>

@@ -25,7 +25,13 @@ export default function TransferProgress({ label, progress, onCancel }: Props): 
         </AppText>
       </View>
       <ProgressBar label={label} progress={progress} />
-      <Button label="Cancel" variant="tinted" isDisabled={progress === 1} onPress={onCancel} style={styles.cancel} />
+      <Button
+        label="Cancel"
+        variant="tinted"
+        isDisabled={progress === 1}
+        onPress={onCancel}
+        style={styles.cancel}
+      />
     </View>
   );
 }

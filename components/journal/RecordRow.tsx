@@ -35,7 +35,7 @@ export default function RecordRow({
   const formatWeekday = useJournalDateFormatter("weekday");
   const formatDate = useJournalDateFormatter("full");
   const title = getExcerpt(record.title ?? "", query);
-  const excerpt = getExcerpt(record.body, query);
+  const excerpt = getExcerpt(record.body.trim(), query);
   const location = findStepLocation(record);
   const source = location && formatProgramDay(location);
   const labelParts = [isDraft ? "Draft" : formatDate(record.date), title, excerpt, source];

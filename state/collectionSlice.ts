@@ -4,7 +4,11 @@ import {
   appendAffirmations,
   changeAffirmations,
 } from "@/domain/collection/affirmation";
-import { removeAffirmations } from "@/domain/collection/deletion";
+import {
+  type AffirmationSections,
+  removeAffirmations,
+  restoreAffirmations,
+} from "@/domain/collection/deletion";
 
 import type { SliceContext } from "./appState";
 
@@ -13,10 +17,14 @@ export interface CollectionSlice {
   addAffirmation(input: Pick<Affirmation, "text" | "categoryId">): Promise<boolean>;
   updateAffirmations(ids: readonly string[], changes: AffirmationChanges): Promise<boolean>;
   deleteAffirmations(ids: readonly string[]): Promise<boolean>;
+  /** Reverses the latest `deleteAffirmations`, once. */
+  undoAffirmationDeletion(): Promise<boolean>;
 }
 
 export function createCollectionSlice({ services, getState }: SliceContext): CollectionSlice {
   const { clock, idGenerator } = services;
+  let lastDeletion: { previous: AffirmationSections; ids: readonly string[] } | null = null;
+
   return {
     addAffirmation(input) {
       const { affirmations, commitData } = getState();
@@ -33,6 +41,18 @@ export function createCollectionSlice({ services, getState }: SliceContext): Col
       });
     },
 
-    deleteAffirmations: (ids) => getState().commitData(removeAffirmations(getState(), ids)),
+    deleteAffirmations(ids) {
+      const { affirmations, cardStyle, widgetConfigs, commitData } = getState();
+      const previous = { affirmations, cardStyle, widgetConfigs };
+      lastDeletion = { previous, ids };
+      return commitData(removeAffirmations(previous, ids));
+    },
+
+    async undoAffirmationDeletion() {
+      if (!lastDeletion) return false;
+      const { previous, ids } = lastDeletion;
+      lastDeletion = null;
+      return getState().commitData(restoreAffirmations(getState(), previous, ids));
+    },
   };
 }

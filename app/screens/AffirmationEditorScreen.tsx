@@ -1,70 +1,79 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import type { RootScreenProps } from "@/app/navigation/routes";
 import AffirmationField from "@/components/collection/AffirmationField";
+import CategoryChoices from "@/components/collection/CategoryChoices";
+import DuplicateNotice from "@/components/collection/DuplicateNotice";
 import BackHeader from "@/components/layout/BackHeader";
 import EditorLayout from "@/components/layout/EditorLayout";
+import SectionGate from "@/components/layout/SectionGate";
 import Button from "@/components/ui/Button";
 import IconButton from "@/components/ui/IconButton";
-import { useAppStore } from "@/contexts/StoreContext";
-import { getAffirmationTextError } from "@/domain/collection/affirmation";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import LabeledSection from "@/components/ui/LabeledSection";
+import Notice from "@/components/ui/Notice";
+import { SPACING } from "@/constants/spacing";
+import { COLLECTION_SECTION_NAMES } from "@/domain/appData";
+import { useAffirmationForm } from "@/hooks/useAffirmationForm";
+import { formatCount } from "@/utils/text";
 
 export default function AffirmationEditorScreen({
   route,
 }: RootScreenProps<"AffirmationEditor">): ReactElement {
-  const affirmation = useAppStore((state) =>
-    state.affirmations.find(({ id }) => id === route.params?.affirmationId),
+  const form = useAffirmationForm(route.params ?? {});
+  const { original, text, isValid, addedCount } = form;
+
+  const deleteButton = original && (
+    <IconButton icon="trash-outline" label="Delete affirmation" onPress={form.deleteAndClose} />
   );
-  const addAffirmation = useAppStore((state) => state.addAffirmation);
-  const updateAffirmations = useAppStore((state) => state.updateAffirmations);
-  const deleteAffirmations = useAppStore((state) => state.deleteAffirmations);
-  const requestConfirmation = useAppStore((state) => state.requestConfirmation);
-  const [text, setText] = useState(affirmation?.text ?? "");
-  const closeScreen = useDiscardGuard(text.trim() !== (affirmation?.text ?? ""));
-
-  function saveAffirmation(): void {
-    if (affirmation) void updateAffirmations([affirmation.id], { text });
-    else void addAffirmation({ text, categoryId: null });
-    closeScreen();
-  }
-
-  async function confirmDeletion(affirmationId: string): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: "Delete this affirmation?",
-      message: "It will be removed from your collection.",
-      confirmLabel: "Delete",
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    closeScreen();
-    void deleteAffirmations([affirmationId]);
-  }
-
-  const deleteButton = affirmation && (
-    <IconButton
-      icon="trash-outline"
-      label="Delete affirmation"
-      onPress={() => confirmDeletion(affirmation.id)}
-    />
+  const saveButtons = (
+    <View style={styles.buttons}>
+      {!original && (
+        <Button
+          label="Save and add another"
+          variant="tinted"
+          isDisabled={!isValid}
+          onPress={form.saveAndReset}
+          style={styles.secondaryButton}
+        />
+      )}
+      <Button
+        label="Save"
+        isDisabled={!isValid}
+        onPress={form.saveAndClose}
+        style={styles.primaryButton}
+      />
+    </View>
   );
   return (
     <EditorLayout
       header={
         <BackHeader
-          title={affirmation ? "Edit affirmation" : "New affirmation"}
+          title={original ? "Edit affirmation" : "New affirmation"}
           actions={deleteButton}
         />
       }
-      footer={
-        <Button
-          label="Save"
-          isDisabled={getAffirmationTextError(text) !== null}
-          onPress={saveAffirmation}
-        />
-      }
+      footer={saveButtons}
     >
-      <AffirmationField text={text} onChangeText={setText} autoFocus={!affirmation} />
+      <SectionGate sectionNames={COLLECTION_SECTION_NAMES} subject="your collection">
+        <AffirmationField text={text} onChangeText={form.setText} autoFocus={!original} />
+        {!form.isClosing && <DuplicateNotice text={text} editedId={original?.id} />}
+        {addedCount > 0 && text === "" && (
+          <Notice
+            tone="success"
+            message={`${formatCount(addedCount, "affirmation")} added. Write the next one.`}
+          />
+        )}
+        <LabeledSection label="Category">
+          <CategoryChoices categoryId={form.categoryId} onChange={form.setCategoryId} />
+        </LabeledSection>
+      </SectionGate>
     </EditorLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", gap: SPACING.sm },
+  secondaryButton: { flexShrink: 1 },
+  primaryButton: { flexGrow: 1 },
+});

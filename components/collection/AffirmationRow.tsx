@@ -1,41 +1,96 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import AppText from "@/components/ui/AppText";
+import Icon from "@/components/ui/Icon";
 import Touchable from "@/components/ui/Touchable";
-import { SPACING } from "@/constants/spacing";
+import { SIZES, SPACING } from "@/constants/spacing";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { Affirmation } from "@/domain/collection/affirmation";
+import type { RowActionHandler } from "@/hooks/useRowActions";
+import { playLightHaptic } from "@/utils/haptics";
 
+import AffirmationSummary from "./AffirmationSummary";
 import FavoriteButton from "./FavoriteButton";
 
-type Props = { affirmation: Affirmation; categoryName: string | null; onPress: () => void };
+type Props = {
+  affirmation: Affirmation;
+  query: string;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  isRevealed: boolean;
+  onAction: RowActionHandler;
+};
 
 export default function AffirmationRow({
   affirmation,
-  categoryName,
-  onPress,
+  query,
+  isSelected,
+  isRevealed,
+  onAction,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const isSelecting = isSelected !== undefined;
+  const rowColors = {
+    backgroundColor: isSelected || isRevealed ? colors.accentBackground : colors.background,
+    borderBottomColor: colors.borderColor,
+  };
+
+  function handleLongPress(): void {
+    playLightHaptic();
+    onAction("select", affirmation);
+  }
+
   return (
-    <View style={[styles.row, { borderBottomColor: colors.borderColor }]}>
-      <Touchable label={affirmation.text} onPress={onPress} style={styles.body}>
-        <AppText variant="userText">{affirmation.text}</AppText>
-        <AppText variant="caption" color="secondaryText">
-          {categoryName ?? "Uncategorized"}
-        </AppText>
+    <View style={[styles.row, rowColors]}>
+      <Touchable
+        role={isSelecting ? "checkbox" : "button"}
+        label={affirmation.text}
+        aria-checked={isSelected}
+        onPress={() => onAction(isSelecting ? "select" : "edit", affirmation)}
+        onLongPress={handleLongPress}
+        style={[styles.body, isSelecting && styles.fullWidth]}
+      >
+        {isSelecting && (
+          <Icon
+            name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+            size={24}
+            color={isSelected ? "primaryColor" : "iconColor"}
+          />
+        )}
+        <AffirmationSummary affirmation={affirmation} query={query} />
+        {isSelecting && affirmation.isFavorite && <Icon name="star" color="favoriteColor" />}
       </Touchable>
-      <FavoriteButton affirmation={affirmation} />
+      {!isSelecting && (
+        <>
+          <FavoriteButton affirmation={affirmation} />
+          <Touchable
+            label={`Options for ${affirmation.text}`}
+            onPress={() => onAction("openMenu", affirmation)}
+            style={styles.menuButton}
+          >
+            <Icon name="ellipsis-vertical" size={16} color="iconColor" />
+          </Touchable>
+        </>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  row: { flexDirection: "row", alignItems: "center", borderBottomWidth: StyleSheet.hairlineWidth },
+  body: {
+    flex: 1,
     flexDirection: "row",
     alignItems: "center",
-    paddingRight: SPACING.sm,
-    borderBottomWidth: StyleSheet.hairlineWidth,
+    gap: SPACING.md,
+    paddingLeft: SPACING.screen,
+    paddingVertical: 14,
   },
-  body: { flex: 1, gap: SPACING.xs, paddingLeft: SPACING.screen, paddingVertical: 14 },
+  fullWidth: { paddingRight: SPACING.screen },
+  menuButton: {
+    justifyContent: "center",
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    paddingLeft: SPACING.sm,
+  },
 });

@@ -6,7 +6,7 @@ import AppText from "@/components/ui/AppText";
 import { SPACING } from "@/constants/spacing";
 import { useAppStore } from "@/contexts/StoreContext";
 import type { Affirmation } from "@/domain/collection/affirmation";
-import { findCategoryName } from "@/domain/collection/category";
+import { getCategoryLabel } from "@/domain/collection/category";
 
 type Props = { affirmation: Affirmation; query?: string; numberOfLines?: number };
 
@@ -16,8 +16,8 @@ export default function AffirmationSummary({
   query = "",
   numberOfLines,
 }: Props): ReactElement {
-  const categoryName = useAppStore((state) =>
-    findCategoryName(state.categories, affirmation.categoryId),
+  const categoryLabel = useAppStore((state) =>
+    getCategoryLabel(state.categories, affirmation.categoryId),
   );
   return (
     <View style={styles.summary}>
@@ -28,7 +28,7 @@ export default function AffirmationSummary({
         numberOfLines={numberOfLines}
       />
       <AppText variant="caption" color="secondaryText">
-        {categoryName ?? "Uncategorized"}
+        {categoryLabel}
       </AppText>
     </View>
   );

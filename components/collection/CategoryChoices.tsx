@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Chip from "@/components/ui/Chip";
 import { SPACING } from "@/constants/spacing";
 import { useAppStore } from "@/contexts/StoreContext";
+import { UNCATEGORIZED_LABEL } from "@/domain/collection/category";
 
 import CategoryNameDialog from "./CategoryNameDialog";
 
@@ -19,7 +20,11 @@ export default function CategoryChoices({ categoryId, onChange }: Props): ReactE
   const [isCreating, setIsCreating] = useState(false);
   return (
     <View role="radiogroup" aria-label="Category" style={styles.chips}>
-      <Chip label="Uncategorized" isSelected={categoryId === null} onPress={() => onChange(null)} />
+      <Chip
+        label={UNCATEGORIZED_LABEL}
+        isSelected={categoryId === null}
+        onPress={() => onChange(null)}
+      />
       {categories.map(({ id, name }) => (
         <Chip key={id} label={name} isSelected={id === categoryId} onPress={() => onChange(id)} />
       ))}

@@ -1,15 +1,14 @@
 import type { ReactElement } from "react";
 
 import IconButton from "@/components/ui/IconButton";
-import { useAppStore } from "@/contexts/StoreContext";
 import type { Affirmation } from "@/domain/collection/affirmation";
-import { playLightHaptic } from "@/utils/haptics";
+import { useFavoriteToggle } from "@/hooks/useFavoriteToggle";
 
 type Props = { affirmation: Affirmation; variant?: "plain" | "raised"; size?: number };
 
 export default function FavoriteButton({ affirmation, variant, size }: Props): ReactElement {
-  const updateAffirmations = useAppStore((state) => state.updateAffirmations);
-  const { id, isFavorite } = affirmation;
+  const toggleFavorite = useFavoriteToggle(affirmation);
+  const { isFavorite } = affirmation;
   const idleColor = variant === "raised" ? "primaryColor" : "iconColor";
   return (
     <IconButton
@@ -18,10 +17,7 @@ export default function FavoriteButton({ affirmation, variant, size }: Props): R
       color={isFavorite ? "favoriteColor" : idleColor}
       variant={variant}
       size={size}
-      onPress={() => {
-        playLightHaptic();
-        void updateAffirmations([id], { isFavorite: !isFavorite });
-      }}
+      onPress={toggleFavorite}
     />
   );
 }

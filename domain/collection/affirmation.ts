@@ -31,7 +31,9 @@ export const affirmationSchema = z.object({
 
 export type Affirmation = z.infer<typeof affirmationSchema>;
 
-export type AffirmationChanges = Partial<Pick<Affirmation, "text" | "categoryId" | "isFavorite">>;
+const EDITABLE_FIELDS = ["text", "categoryId", "isFavorite"] as const;
+
+export type AffirmationChanges = Partial<Pick<Affirmation, (typeof EDITABLE_FIELDS)[number]>>;
 
 export function appendAffirmations(
   affirmations: readonly Affirmation[],
@@ -53,7 +55,7 @@ export function appendAffirmations(
   return [...affirmations, ...addedAffirmations];
 }
 
-/** Applies `changes` to the affirmations in `ids`. Every other record keeps its identity. */
+/** Applies `changes` to the affirmations in `ids`. A record that stays equal keeps its identity. */
 export function changeAffirmations(
   affirmations: readonly Affirmation[],
   ids: readonly string[],
@@ -64,7 +66,9 @@ export function changeAffirmations(
   const updatedAt = now.toISOString();
   return affirmations.map((affirmation) => {
     if (!changedIds.has(affirmation.id)) return affirmation;
-    const text = (changes.text ?? affirmation.text).trim();
-    return affirmationSchema.parse({ ...affirmation, ...changes, text, updatedAt });
+    const text = changes.text?.trim() ?? affirmation.text;
+    const changed = { ...affirmation, ...changes, text, updatedAt };
+    const isEqual = EDITABLE_FIELDS.every((field) => changed[field] === affirmation[field]);
+    return isEqual ? affirmation : affirmationSchema.parse(changed);
   });
 }

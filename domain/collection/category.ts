@@ -32,6 +32,15 @@ export function findCategoryName(
   return categories.find((category) => category.id === categoryId)?.name ?? null;
 }
 
+export const UNCATEGORIZED_LABEL = "Uncategorized";
+
+export function getCategoryLabel(
+  categories: readonly Category[],
+  categoryId: string | null,
+): string {
+  return findCategoryName(categories, categoryId) ?? UNCATEGORIZED_LABEL;
+}
+
 /** Two category names are the same when their keys are equal. */
 export function getCategoryNameKey(name: string): string {
   // ẞ lower-cases to ß, which upper-cases to SS.

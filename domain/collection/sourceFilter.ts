@@ -47,7 +47,7 @@ export function parseSourceKey(sourceKey: string): SourceFilter {
 
 export function getSourceLabel(source: SourceFilter, categories: readonly Category[]): string {
   if (source.type === "favorites") return "Favorites";
-  const categoryId = source.type === "category" ? source.categoryId : null;
+  const categoryId = getSourceCategoryId(source) ?? null;
   return findCategoryName(categories, categoryId) ?? "All affirmations";
 }
 
@@ -69,4 +69,8 @@ export function countBySource(affirmations: readonly Affirmation[]): ReadonlyMap
     if (categoryId !== null) counts.set(categoryId, (counts.get(categoryId) ?? 0) + 1);
   }
   return counts.set("all", affirmations.length).set("favorites", favoriteCount);
+}
+
+export function getSourceCategoryId(source: SourceFilter): string | undefined {
+  return source.type === "category" ? source.categoryId : undefined;
 }

@@ -10,6 +10,8 @@ const BATCH_LENGTH = 20_000;
 export interface RecordSearch<Item> {
   /** Returns the records that match, in input order. A blank query returns `records` itself. */
   findMatches(records: readonly Item[], query: string): readonly Item[];
+  /** Returns the records whose whole text equals `query` but for what search ignores. */
+  findEqualRecords(records: readonly Item[], query: string): readonly Item[];
   /** Computes one batch of missing keys from `startIndex`, and returns the index to continue at. */
   prepareKeys(records: readonly Item[], startIndex: number): number;
 }
@@ -49,6 +51,12 @@ export function createRecordSearch<Item extends { id: string }>(
     findMatches(records, query) {
       if (getQueryKey(query) === "") return records;
       return findMatchingIndexes(getSearchIndex(records), query).map((index) => records[index]!);
+    },
+
+    findEqualRecords(records, query) {
+      const queryKey = getQueryKey(query);
+      const searchIndex = getSearchIndex(records);
+      return records.filter((_record, index) => searchIndex[index]?.trim() === queryKey);
     },
 
     prepareKeys(records, startIndex) {

@@ -1,0 +1,75 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { useAnimatedRef } from "react-native-reanimated";
+import Sortable from "react-native-sortables";
+
+import AppText from "@/components/ui/AppText";
+import Button from "@/components/ui/Button";
+import { SPACING } from "@/constants/spacing";
+import { useAppStore } from "@/contexts/StoreContext";
+import type { Category } from "@/domain/collection/category";
+import { countBySource } from "@/domain/collection/sourceFilter";
+import { playLightHaptic } from "@/utils/haptics";
+
+import CategoryMenu from "./CategoryMenu";
+import CategoryNameDialog from "./CategoryNameDialog";
+import CategoryRow from "./CategoryRow";
+
+type Props = { onCreate: () => void };
+
+export default function CategoryList({ onCreate }: Props): ReactElement {
+  const categories = useAppStore((state) => state.categories);
+  const affirmations = useAppStore((state) => state.affirmations);
+  const moveCategory = useAppStore((state) => state.moveCategory);
+  const [menuCategory, setMenuCategory] = useState<Category | null>(null);
+  const [renamedCategory, setRenamedCategory] = useState<Category | null>(null);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const counts = countBySource(affirmations);
+  return (
+    <>
+      <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+        <AppText variant="detail" color="secondaryText">
+          Drag a handle to change the order of the chips in your collection.
+        </AppText>
+        <Sortable.Grid
+          data={[...categories]}
+          keyExtractor={({ id }) => id}
+          rowGap={SPACING.sm}
+          customHandle
+          dragActivationDelay={0}
+          activeItemScale={1.02}
+          inactiveItemOpacity={0.7}
+          overDrag="vertical"
+          scrollableRef={scrollRef}
+          onDragEnd={({ key, toIndex }) => {
+            playLightHaptic();
+            moveCategory(key, toIndex);
+          }}
+          renderItem={({ item }) => (
+            <CategoryRow
+              category={item}
+              affirmationCount={counts.get(item.id) ?? 0}
+              onPress={() => setMenuCategory(item)}
+            />
+          )}
+        />
+        <Button label="New category" icon="add" variant="plain" onPress={onCreate} />
+      </Animated.ScrollView>
+      {menuCategory && (
+        <CategoryMenu
+          category={menuCategory}
+          affirmationCount={counts.get(menuCategory.id) ?? 0}
+          onRename={() => setRenamedCategory(menuCategory)}
+          onClose={() => setMenuCategory(null)}
+        />
+      )}
+      {renamedCategory && (
+        <CategoryNameDialog category={renamedCategory} onClose={() => setRenamedCategory(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg, padding: SPACING.screen, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import Chip from "@/components/ui/Chip";
+import { SPACING } from "@/constants/spacing";
+import { useAppStore } from "@/contexts/StoreContext";
+import type { Affirmation } from "@/domain/collection/affirmation";
+import {
+  countBySource,
+  getSourceKey,
+  getSourceLabel,
+  listSources,
+  type SourceFilter,
+} from "@/domain/collection/sourceFilter";
+
+type Props = {
+  /** The affirmations that the chips count. */
+  matches: readonly Affirmation[];
+  source: SourceFilter;
+  onChange: (source: SourceFilter) => void;
+};
+
+export default function SourceChips({ matches, source, onChange }: Props): ReactElement {
+  const categories = useAppStore((state) => state.categories);
+  const counts = countBySource(matches);
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Filter"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.chips}
+    >
+      {listSources(categories).map((option) => {
+        const sourceKey = getSourceKey(option);
+        return (
+          <Chip
+            key={sourceKey}
+            label={option.type === "all" ? "All" : getSourceLabel(option, categories)}
+            count={counts.get(sourceKey) ?? 0}
+            isSelected={sourceKey === getSourceKey(source)}
+            onPress={() => onChange(option)}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+  },
+});

@@ -31,7 +31,8 @@ export default function AffirmationEditorScreen({
       {!original && (
         <Button
           label="Save and add another"
-          variant="tinted"
+          variant="plain"
+          isCompact
           isDisabled={!isValid}
           onPress={form.saveAndReset}
           style={styles.secondaryButton}

@@ -23,7 +23,7 @@ export default function ActionTile({
   icon,
   label,
   onPress,
-  color = "primaryColor",
+  color = "onPrimaryColor",
   background,
   isDisabled = false,
 }: Props): ReactElement {

@@ -37,7 +37,9 @@ export default function AffirmationList({
   const [swipedId, setSwipedId] = useState<string | null>(null);
   useScrollToTop(listRef);
 
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query, sourceKey]);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [query, sourceKey]);
 
   const scrollToRow = useEffectEvent((affirmationId: string) => {
     const index = visibleAffirmations.findIndex(({ id }) => id === affirmationId);

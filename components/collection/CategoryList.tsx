@@ -4,8 +4,8 @@ import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 
 import AppText from "@/components/ui/AppText";
-import Button from "@/components/ui/Button";
-import { SPACING } from "@/constants/spacing";
+import FloatingButton from "@/components/ui/FloatingButton";
+import { FLOATING_BUTTON_CLEARANCE, SPACING } from "@/constants/spacing";
 import { useAppStore } from "@/contexts/StoreContext";
 import type { Category } from "@/domain/collection/category";
 import { countBySource } from "@/domain/collection/sourceFilter";
@@ -28,9 +28,6 @@ export default function CategoryList({ onCreate }: Props): ReactElement {
   return (
     <>
       <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
-        <AppText variant="detail" color="secondaryText">
-          Drag a handle to change the order of the chips in your collection.
-        </AppText>
         <Sortable.Grid
           data={[...categories]}
           keyExtractor={({ id }) => id}
@@ -53,8 +50,13 @@ export default function CategoryList({ onCreate }: Props): ReactElement {
             />
           )}
         />
-        <Button label="New category" icon="add" variant="plain" onPress={onCreate} />
+        {categories.length > 1 && (
+          <AppText variant="detail" color="secondaryText" isCentered>
+            Drag a handle to change the order.
+          </AppText>
+        )}
       </Animated.ScrollView>
+      <FloatingButton icon="add" label="New category" onPress={onCreate} />
       {menuCategory && (
         <CategoryMenu
           category={menuCategory}
@@ -71,5 +73,10 @@ export default function CategoryList({ onCreate }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, padding: SPACING.screen, paddingTop: SPACING.xs },
+  content: {
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.screen,
+    paddingTop: SPACING.xs,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
 });

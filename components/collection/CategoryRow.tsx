@@ -35,7 +35,6 @@ export default function CategoryRow({ category, affirmationCount, onPress }: Pro
 const styles = StyleSheet.create({
   row: { flexDirection: "row", paddingRight: SPACING.lg, borderRadius: RADII.group },
   handle: {
-    flexGrow: 0,
     alignItems: "center",
     justifyContent: "center",
     width: SIZES.control,

@@ -39,7 +39,7 @@ export default function NoResults({ filter }: Props): ReactElement {
         message: `The rest of your collection has ${formatCount(matches.length, "match", "matches")}.`,
       };
     }
-    return { title: "No matches", message: `Nothing in your collection says “${query}” yet.` };
+    return { title: "No matches", message: `None of your affirmations says “${query}”.` };
   }
 
   const { title, message } = getExplanation();

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import ActionSheet, { type SheetAction } from "@/components/ui/ActionSheet";
+import PinToWidgetSheet from "@/components/widgets/PinToWidgetSheet";
 import { RADII, SPACING } from "@/constants/spacing";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { RowAction, RowActions } from "@/hooks/useRowActions";
@@ -13,6 +14,7 @@ const MENU_ITEMS: readonly (Omit<SheetAction, "onPress"> & { action: RowAction }
   { action: "edit", label: "Edit", icon: "create-outline" },
   { action: "move", label: "Move to category", icon: "pricetag-outline" },
   { action: "showOnCard", label: "Show on card", icon: "sunny-outline" },
+  { action: "pin", label: "Pin to widget", icon: "grid-outline" },
   { action: "copy", label: "Copy", icon: "copy-outline" },
   { action: "delete", label: "Delete", icon: "trash-outline", isDestructive: true },
 ];
@@ -27,6 +29,9 @@ export default function RowSheet({ rowActions }: Props): ReactElement | null {
   const { affirmation } = openSheet;
   if (openSheet.action === "move") {
     return <MoveToCategorySheet affirmations={[affirmation]} onClose={closeSheet} />;
+  }
+  if (openSheet.action === "pin") {
+    return <PinToWidgetSheet affirmationId={affirmation.id} onClose={closeSheet} />;
   }
   return (
     <ActionSheet

@@ -43,7 +43,7 @@ export default function SelectionBar({ affirmations, onFinish }: Props): ReactEl
   }
 
   return (
-    <View role="toolbar" style={[styles.bar, { backgroundColor: colors.accentBackground }]}>
+    <View role="toolbar" style={[styles.bar, { backgroundColor: colors.primaryColor }]}>
       <ActionTile
         icon={areAllFavorites ? "star" : "star-outline"}
         label={areAllFavorites ? "Unfavorite" : "Favorite"}
@@ -59,7 +59,6 @@ export default function SelectionBar({ affirmations, onFinish }: Props): ReactEl
       <ActionTile
         icon="trash-outline"
         label="Delete"
-        color="errorColor"
         isDisabled={isEmpty}
         onPress={deleteSelection}
       />

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import Chip from "@/components/ui/Chip";
@@ -23,8 +23,17 @@ type Props = {
 export default function SourceChips({ matches, source, onChange }: Props): ReactElement {
   const categories = useAppStore((state) => state.categories);
   const counts = countBySource(matches);
+  const scrollRef = useRef<ScrollView>(null);
+  const isAllSelected = source.type === "all";
+
+  // "Search All" and a deleted category select the first chip while it can be out of view.
+  useEffect(() => {
+    if (isAllSelected) scrollRef.current?.scrollTo({ x: 0 });
+  }, [isAllSelected]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label="Filter"

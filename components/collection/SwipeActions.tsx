@@ -71,20 +71,19 @@ export default function SwipeActions({
       <ActionTile
         icon="sunny-outline"
         label="On card"
+        color="primaryColor"
         background="accentBackground"
         onPress={() => runAction("showOnCard")}
       />
       <ActionTile
         icon="pricetag-outline"
         label="Move"
-        color="onPrimaryColor"
         background="primaryColor"
         onPress={() => runAction("move")}
       />
       <ActionTile
         icon="trash-outline"
         label="Delete"
-        color="onPrimaryColor"
         background="errorColor"
         onPress={() => runAction("delete")}
       />
@@ -105,6 +104,8 @@ export default function SwipeActions({
       renderRightActions={() => <View style={styles.trailing}>{trailingTiles}</View>}
     >
       {children}
+      {/* Takes the press that ends a swipe or closes the row, so that it opens no editor. */}
+      {hasTiles && <View style={StyleSheet.absoluteFill} />}
     </Swipeable>
   );
 }

@@ -18,14 +18,19 @@ export function findSavedAffirmations(
   current: CollectionView,
 ): SavedAffirmations {
   const previousIds = new Set(previous.affirmations.map(({ id }) => id));
-  const previouslyVisibleIds = new Set(previous.visibleAffirmations.map(({ id }) => id));
+  const previousRows = new Map(previous.visibleAffirmations.map((row) => [row.id, row]));
   const visibleIds = new Set(current.visibleAffirmations.map(({ id }) => id));
+
+  function isSaved({ id, text, categoryId }: Affirmation): boolean {
+    const previousRow = previousRows.get(id);
+    if (!previousRow) return !previousIds.has(id);
+    return previousRow.text !== text || previousRow.categoryId !== categoryId;
+  }
+
   return {
     firstAddedId: current.visibleAffirmations.find(({ id }) => !previousIds.has(id))?.id ?? null,
     hiddenIds: current.affirmations
-      .map(({ id }) => id)
-      .filter(
-        (id) => !visibleIds.has(id) && (!previousIds.has(id) || previouslyVisibleIds.has(id)),
-      ),
+      .filter((affirmation) => !visibleIds.has(affirmation.id) && isSaved(affirmation))
+      .map(({ id }) => id),
   };
 }

@@ -14,7 +14,12 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     roots,
     testMatch: ["**/*.test.tsx"],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Metro takes this source through the package's "react-native" field, which Jest ignores.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
     fakeTimers: { enableGlobally: true },
     resolver: "react-native-worklets/jest/resolver",
     transform: { "\\.[jt]sx?$": ["babel-jest", { caller }], "\\.mjs$": ["babel-jest", { caller }] },

@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import App from "@/app/App";
 import type { Services } from "@/services/services";
 
-import { applyBrowserQuery, isContactSheetRequested } from "./browserControls";
+import { applyBrowserQuery, applyBrowserStyles, isContactSheetRequested } from "./browserControls";
 import DevMenuHost from "./DevMenuHost";
 import { createDevServices } from "./devServices";
 import PhoneFrame from "./PhoneFrame";
@@ -12,6 +12,7 @@ import { type DataSetName, loadDataSet } from "./sampleData/dataSets";
 import WidgetContactSheet from "./WidgetContactSheet";
 
 async function startServices(): Promise<Services> {
+  if (Platform.OS === "web") applyBrowserStyles();
   const dataSetName = Platform.OS === "web" ? applyBrowserQuery() : undefined;
   const services = await createDevServices();
   if (dataSetName) await loadDataSet(services, dataSetName);

@@ -19,3 +19,10 @@ export function applyBrowserQuery(): DataSetName | undefined {
 export function isContactSheetRequested(): boolean {
   return new URLSearchParams(window.location.search).has("contactSheet");
 }
+
+/** A multiline input grows with its text on a phone, and in a browser only with this rule. */
+export function applyBrowserStyles(): void {
+  const style = document.createElement("style");
+  style.textContent = "textarea { field-sizing: content; }";
+  document.head.append(style);
+}

@@ -23,3 +23,6 @@ jest.mock("expo-font", () => ({
   useFonts: () => [true, null],
   isLoaded: () => true,
 }));
+
+// Reanimated creates its frame callback registry in a timer that it starts at import.
+jest.runOnlyPendingTimers();

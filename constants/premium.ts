@@ -8,10 +8,10 @@ export const STORE_DIALOG_TIMEOUT_MS = 120_000;
 
 export const PAYWALL_SKY_COLORS = {
   light: ["#DCEBEA", "#FCE9D8"],
-  dark: ["#14292B", "#3A2F33"],
+  dark: ["#1B3D42", "#3A3254"],
 } as const;
 
 export const PAYWALL_WIDGET_COLORS = {
-  solid: { light: "#1D4045", dark: "#2F6468" },
+  solid: { light: "#1D4045", dark: "#0F2326" },
   gradient: ["#FCE3C8", "#F4B5A6", "#D9A7C7"],
 } as const;

@@ -37,6 +37,11 @@ export default function PaywallScreen({ route }: RootScreenProps<"Paywall">): Re
   const selectedOffer = getSelectedOffer(offers, chosenPlanId);
   const hasPriceError = result !== null && !products && selectedOffer?.state !== "current";
 
+  function choosePlan(planId: PlanId): void {
+    setChosenPlanId(planId);
+    requests.clearOutcome();
+  }
+
   const notices = (
     <>
       {selectedOffer?.planId === "lifetime" && (
@@ -100,7 +105,7 @@ export default function PaywallScreen({ route }: RootScreenProps<"Paywall">): Re
             isSelected={offer === selectedOffer}
             isPriceLoading={result === null}
             isDisabled={isBusy}
-            onSelect={() => setChosenPlanId(offer.planId)}
+            onSelect={() => choosePlan(offer.planId)}
           />
         ))}
       </View>

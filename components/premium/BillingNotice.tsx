@@ -27,7 +27,7 @@ function getNoticeContent(outcome: BillingOutcome): NoticeContent | null {
       return {
         tone: "error",
         title: "No internet connection",
-        message: "Connect and try again. Your plan hasn’t changed.",
+        message: "Connect and try again. Nothing changed.",
       };
     case "unavailable":
       return {

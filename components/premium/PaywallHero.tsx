@@ -8,18 +8,26 @@ import { FONT_FAMILIES } from "@/constants/fonts";
 import { PAYWALL_SKY_COLORS, PAYWALL_WIDGET_COLORS } from "@/constants/premium";
 import { SPACING } from "@/constants/spacing";
 import { useTheme } from "@/contexts/ThemeContext";
+import { useElementSize } from "@/hooks/useElementSize";
 import { getReadableTextColor } from "@/utils/contrast";
 
 const WIDGET_RADIUS = 22;
+
+/** The size of the hero, margins included, in which the widgets are drawn at scale 1. */
+const REFERENCE_SIZE = { width: 370, height: 160 };
 
 /** Two designed widgets over a sky. It takes the height that the rest of the page leaves. */
 export default function PaywallHero(): ReactElement {
   const colorScheme = useTheme().isDark ? "dark" : "light";
   const { solid, gradient } = PAYWALL_WIDGET_COLORS;
+  const [size, onLayout] = useElementSize();
+  const scale = size
+    ? Math.min(size.width / REFERENCE_SIZE.width, size.height / REFERENCE_SIZE.height)
+    : 0;
   return (
-    <View aria-hidden style={styles.hero}>
+    <View aria-hidden onLayout={onLayout} style={styles.hero}>
       <GradientFill colors={PAYWALL_SKY_COLORS[colorScheme]} />
-      <View style={styles.widgets}>
+      <View style={[styles.widgets, { transform: [{ scale }] }]}>
         <MiniCard
           text="I am calm, and I have time."
           color={solid[colorScheme]}
@@ -44,8 +52,8 @@ export default function PaywallHero(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, alignItems: "center", justifyContent: "center", minHeight: 164 },
-  widgets: { width: 300, height: 128 },
+  hero: { flexGrow: 1, alignItems: "center", justifyContent: "center", minHeight: 88 },
+  widgets: { position: "absolute", width: 300, height: 128 },
   smallWidget: { left: 0, top: 0, width: 122, height: 122, transform: [{ rotate: "-6deg" }] },
   mediumWidget: {
     position: "absolute",

@@ -42,7 +42,7 @@ export default function PaywallLayout({ notices, footer, children }: Props): Rea
         <View
           style={styles.notices}
           onLayout={({ nativeEvent }) => {
-            if (nativeEvent.layout.height > 0) scrollRef.current?.scrollToEnd();
+            if (nativeEvent.layout.height > 0) scrollRef.current?.scrollToEnd({ animated: false });
           }}
         >
           {notices}

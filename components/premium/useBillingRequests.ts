@@ -8,6 +8,7 @@ import type { PlanId } from "@/domain/premium/plan";
 export interface BillingRequests {
   /** The outcome of this screen's last request. */
   outcome: BillingOutcome | null;
+  clearOutcome: () => void;
   startPurchase: (planId: PlanId) => void;
   startRestore: () => void;
   openSubscriptionPage: () => void;
@@ -26,6 +27,7 @@ export function useBillingRequests(): BillingRequests {
 
   return {
     outcome,
+    clearOutcome: () => setOutcome(null),
     startPurchase: (planId) => trackRequest(purchasePlan(planId)),
     startRestore: () => trackRequest(restorePurchases()),
     openSubscriptionPage: () =>

@@ -19,7 +19,7 @@ export default function PremiumStatusCard({ title, description }: Props): ReactE
         <BrandMark size={38} color={colors.primaryColor} />
       </View>
       <View style={styles.text}>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="heading" style={styles.title}>
           {title}
         </AppText>
         <AppText variant="detail">{description}</AppText>
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.lg,
+    gap: SPACING.md,
     overflow: "hidden",
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.screen,
@@ -41,9 +41,10 @@ const styles = StyleSheet.create({
   badge: {
     alignItems: "center",
     justifyContent: "center",
-    width: 60,
-    height: 60,
+    width: 56,
+    height: 56,
     borderRadius: RADII.pill,
   },
   text: { flex: 1, gap: 2 },
+  title: { fontSize: 22, lineHeight: 28 },
 });

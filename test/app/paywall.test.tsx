@@ -102,6 +102,13 @@ describe("purchase", () => {
     expect(screen.getByRole("alert")).toHaveTextContent("Your payment method was declined.");
   });
 
+  test("removes the failure notice when another plan is selected", async () => {
+    await openPaywall({ billingOutcome: "fail" });
+    await pressButton(BUY_YEARLY);
+    await pressControl("radio", /^Monthly/);
+    expect(screen.queryByRole("alert")).toBeNull();
+  });
+
   test("shows no error after a cancellation", async () => {
     await openPaywall({ billingOutcome: "cancel" });
     await pressButton(BUY_YEARLY);

@@ -10,6 +10,7 @@ interface ModuleDefinition {
 }
 
 const SWIFT_FUNCTION = /AsyncFunction\("(\w+)"\)\s*\{\s*\(([^)]*)\)/g;
+/** Requires the arrow even without parameters, as overload resolution of `Coroutine` does. */
 const KOTLIN_FUNCTION = /AsyncFunction\("(\w+)"\)\s*(?:Coroutine\s*)?\{([^{}()]*?)->/g;
 
 /** Counts `name: Type` pairs. A trailing Promise is not an argument of the JavaScript call. */

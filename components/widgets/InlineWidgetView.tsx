@@ -8,11 +8,12 @@ import { useDateFormatter } from "@/hooks/useDateFormatter";
 
 const WEEKDAY_FORMAT: Intl.DateTimeFormatOptions = { weekday: "short" };
 
-type Props = { textBlock: TextBlock; date: Date; scale: number };
+type Props = { textBlock: TextBlock; date?: Date; scale: number };
 
 /** The line above the Lock Screen clock, where the system puts the date before the text. */
 export default function InlineWidgetView({ textBlock, date, scale }: Props): ReactElement {
-  const weekday = useDateFormatter(WEEKDAY_FORMAT).format(date);
+  const weekdayFormatter = useDateFormatter(WEEKDAY_FORMAT);
+  const dateText = date ? `${weekdayFormatter.format(date)} ${date.getDate()} · ` : "";
   return (
     <Text
       aria-hidden
@@ -20,7 +21,7 @@ export default function InlineWidgetView({ textBlock, date, scale }: Props): Rea
       numberOfLines={1}
       style={[styles.text, { fontSize: textBlock.fontSize * scale, lineHeight: 26 * scale }]}
     >
-      {`${weekday} ${date.getDate()} · ${textBlock.lines[0] ?? ""}`}
+      {dateText + textBlock.lines.join(" ")}
     </Text>
   );
 }

@@ -39,6 +39,8 @@ type Props = {
   scale: number;
   isTinted?: boolean;
   hasShadow?: boolean;
+  /** 0 leaves the corners to a parent that clips. */
+  cornerRadius?: number;
 };
 
 /** Draws a render spec and nothing else. The parent carries the accessibility label. */
@@ -47,20 +49,21 @@ export default function WidgetView({
   scale,
   isTinted = false,
   hasShadow = false,
+  cornerRadius = HOME_WIDGET_CORNER_RADIUS,
 }: Props): ReactElement {
   const { isDark } = useTheme();
   const { referenceSize, light, dark } = drawing.spec;
   const appearance = isDark && dark ? dark : light;
   const { background, foreground, textColor } = isTinted ? tintAppearance(appearance) : appearance;
   const size = { width: referenceSize.width * scale, height: referenceSize.height * scale };
-  const borderRadius = background.length > 0 ? HOME_WIDGET_CORNER_RADIUS * scale : 0;
+  const borderRadius = background.length > 0 ? cornerRadius * scale : 0;
   const layers = [...background, ...foreground];
   const panel = layers.find(isFrostedPanel);
   const panelIndex = panel ? layers.indexOf(panel) : layers.length;
 
-  function renderBlur({ frame, cornerRadius }: RectangleLayer): ReactElement {
-    const { x: left, y: top, width, height } = toBox(frame, size);
-    const panelStyle = { left, top, width, height, borderRadius: cornerRadius * scale };
+  function renderBlur(layer: RectangleLayer): ReactElement {
+    const { x: left, y: top, width, height } = toBox(layer.frame, size);
+    const panelStyle = { left, top, width, height, borderRadius: layer.cornerRadius * scale };
     return <BlurView intensity={BLUR_INTENSITY} style={[styles.blur, panelStyle]} />;
   }
 

@@ -36,6 +36,11 @@ export function getLockStyles(kind: WidgetKind): readonly LockStyle[] {
   return kind === "lock-inline" ? INLINE_STYLES : LOCK_STYLES;
 }
 
+/** Returns the font style that `lockStyle` imposes, if any. */
+export function getLockFontStyle(lockStyle: LockStyle): Typography["fontStyle"] {
+  return TYPOGRAPHY[lockStyle]?.fontStyle;
+}
+
 function createBackdrop(lockStyle: LockStyle, bounds: Box, cornerRadius: number): Ornament[] {
   if (lockStyle === "frosted")
     return [createRectangleOrnament(bounds, { cornerRadius, opacity: 0.2 })];

@@ -65,3 +65,9 @@ export const LOCK_SLOT_IDS: readonly WidgetSlotId[] = [
   "lock-rect",
   "lock-inline",
 ];
+
+/** Returns the other slots that can take the design of `slotId`. */
+export function getCompatibleSlotIds(slotId: WidgetSlotId): WidgetSlotId[] {
+  const groups = [HOME_SLOT_IDS, LOCK_SLOT_IDS.filter((id) => id !== "lock-inline")];
+  return groups.find((group) => group.includes(slotId))?.filter((id) => id !== slotId) ?? [];
+}

@@ -1,0 +1,100 @@
+import { addHours } from "date-fns/addHours";
+import { startOfHour } from "date-fns/startOfHour";
+import { type ReactElement, useDeferredValue, useState } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
+
+import { useSlotContents } from "@/components/widgets/useSlotContents";
+import { useSlotSource } from "@/components/widgets/useSlotSource";
+import { SPACING } from "@/constants/spacing";
+import { findLongestShown } from "@/domain/widgets/slotSource";
+import { getSavedConfig } from "@/domain/widgets/widgetConfig";
+import { createWidgetDrawing } from "@/domain/widgets/widgetDrawing";
+import { isHomeKind, type WidgetSlotId } from "@/domain/widgets/widgetSlots";
+import { EMPTY_WIDGET_MESSAGE } from "@/domain/widgets/widgetSnapshot";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import type { Size } from "@/utils/geometry";
+
+import type { PreviewMode } from "./builderOptions";
+import BuilderPanels from "./BuilderPanels";
+import PreviewControls from "./PreviewControls";
+import PreviewStage from "./PreviewStage";
+import type { WidgetDrafts } from "./useWidgetDrafts";
+
+/** The share of the height that the preview may take, without and with the keyboard. */
+const PREVIEW_HEIGHT_RATIO = 0.26;
+const TYPING_PREVIEW_HEIGHT_RATIO = 0.13;
+
+const MIN_HEIGHT_FOR_PINNED_STATUS = 640;
+
+type Props = {
+  slotId: WidgetSlotId;
+  drafts: WidgetDrafts;
+  size: Size;
+  onSelectSlot: (slotId: WidgetSlotId) => void;
+};
+
+/** The live preview of one slot above its controls. */
+export default function BuilderWorkspace({
+  slotId,
+  drafts,
+  size,
+  onSelectSlot,
+}: Props): ReactElement {
+  const now = useCurrentTime();
+  const isTyping = useKeyboardState((state) => state.isVisible);
+  const config = getSavedConfig(drafts.configs, slotId);
+  const [showsRectangular] = useState(config.kind === "lock-rect");
+  const [mode, setMode] = useState<PreviewMode>("color");
+  const [chosenHourOffset, setHourOffset] = useState(1);
+  const hourOffset = mode === "hours" ? chosenHourOffset : 0;
+  const date = hourOffset === 0 ? now : startOfHour(addHours(now, hourOffset));
+
+  // The snapshot only selects each slot's text, so it may lag a frame behind a moving control.
+  const contents = useSlotContents(useDeferredValue(drafts.configs), now, hourOffset);
+  const shownId = contents.find((content) => content.slotId === slotId)?.affirmationId;
+  const source = useSlotSource(config);
+  const affirmation =
+    mode === "longest"
+      ? findLongestShown(source, config)
+      : (source.affirmations.find(({ id }) => id === shownId) ?? source.affirmations[0]);
+  const content = {
+    ...createWidgetDrawing(config, config.kind, affirmation),
+    slotId,
+    isLocked: false,
+    affirmationId: affirmation?.id ?? null,
+    accessibilityLabel: affirmation?.text ?? EMPTY_WIDGET_MESSAGE,
+  };
+
+  const heightRatio = isTyping ? TYPING_PREVIEW_HEIGHT_RATIO : PREVIEW_HEIGHT_RATIO;
+  return (
+    <>
+      <PreviewStage
+        content={content}
+        contents={contents}
+        date={date}
+        maxSize={{ width: size.width - 2 * SPACING.screen, height: size.height * heightRatio }}
+        isTinted={mode === "tinted"}
+        showsRectangular={showsRectangular}
+        onSelectSlot={onSelectSlot}
+      >
+        {!isTyping && (
+          <PreviewControls
+            isHome={isHomeKind(config.kind)}
+            mode={mode}
+            hourOffset={hourOffset}
+            date={date}
+            onChangeMode={setMode}
+            onChangeHourOffset={setHourOffset}
+          />
+        )}
+      </PreviewStage>
+      <BuilderPanels
+        config={config}
+        affirmation={affirmation}
+        screenWidth={size.width}
+        isStatusPinned={size.height >= MIN_HEIGHT_FOR_PINNED_STATUS}
+        onChange={(changes) => drafts.changeDrafts([slotId], changes)}
+      />
+    </>
+  );
+}

@@ -9,7 +9,7 @@ export const DEV_OPTIONS = {
   widgetSync: ["success", "slow", "fail"],
   photoAccess: ["granted", "denied"],
   photoCopy: ["success", "slow", "fail"],
-  storageReads: ["success", "fail"],
+  storageReads: ["success", "fail", "failJournal"],
   storageWrites: ["success", "fail"],
   clockOffsetHours: ["0", "1", "24", "192", "960", "9600"],
 } as const;

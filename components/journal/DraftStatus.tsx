@@ -69,13 +69,15 @@ export default function DraftStatus({ editor }: Props): ReactElement {
       >
         {status?.message}
       </AppText>
-      <AppText
-        variant="caption"
-        color={bodyLength > MAX_JOURNAL_BODY_LENGTH ? "errorColor" : "secondaryText"}
-        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-      >
-        {`${formatNumber(bodyLength)} / ${formatNumber(MAX_JOURNAL_BODY_LENGTH)}`}
-      </AppText>
+      {!status?.isError && (
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        >
+          {`${formatNumber(bodyLength)} / ${formatNumber(MAX_JOURNAL_BODY_LENGTH)}`}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -13,7 +13,7 @@ test("typed text is a draft after a reload with the editor open", async ({ page 
 });
 
 test("a new entry is in view after Save from a scrolled archive", async ({ page }) => {
-  await openApp(page, { data: "large" });
+  await openApp(page);
   await openTab(page, "Journal");
   await getControl(page, "button", /^Monday, January 11/).hover();
   await page.mouse.wheel(0, 5000);

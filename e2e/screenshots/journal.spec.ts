@@ -72,7 +72,7 @@ test("backup reminder", async ({ page }) => {
 
 test("read error", async ({ page }) => {
   await openApp(page);
-  await page.goto("/?storageReads=fail");
+  await page.goto("/?storageReads=failJournal");
   await openTab(page, "Journal");
   await captureScreen(page, "journal-read-error");
 });

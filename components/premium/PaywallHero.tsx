@@ -21,32 +21,33 @@ export default function PaywallHero(): ReactElement {
   const colorScheme = useTheme().isDark ? "dark" : "light";
   const { solid, gradient } = PAYWALL_WIDGET_COLORS;
   const [size, onLayout] = useElementSize();
-  const scale = size
-    ? Math.min(size.width / REFERENCE_SIZE.width, size.height / REFERENCE_SIZE.height)
-    : 0;
+  const scale =
+    size && Math.min(size.width / REFERENCE_SIZE.width, size.height / REFERENCE_SIZE.height);
   return (
     <View aria-hidden onLayout={onLayout} style={styles.hero}>
       <GradientFill colors={PAYWALL_SKY_COLORS[colorScheme]} />
-      <View style={[styles.widgets, { transform: [{ scale }] }]}>
-        <MiniCard
-          text="I am calm, and I have time."
-          color={solid[colorScheme]}
-          fontFace="serifBItalic"
-          fontSize={17}
-          style={styles.smallWidget}
-        />
-        <View style={styles.mediumWidget}>
-          <View style={styles.mediumSurface}>
-            <GradientFill colors={gradient} direction="diagonal" />
+      {scale !== null && (
+        <View style={[styles.widgets, { transform: [{ scale }] }]}>
+          <MiniCard
+            text="I am calm, and I have time."
+            color={solid[colorScheme]}
+            fontFace="serifBItalic"
+            fontSize={17}
+            style={styles.smallWidget}
+          />
+          <View style={styles.mediumWidget}>
+            <View style={styles.mediumSurface}>
+              <GradientFill colors={gradient} direction="diagonal" />
+            </View>
+            <Text
+              allowFontScaling={false}
+              style={[styles.mediumText, { color: getReadableTextColor(gradient) }]}
+            >
+              My voice matters.
+            </Text>
           </View>
-          <Text
-            allowFontScaling={false}
-            style={[styles.mediumText, { color: getReadableTextColor(gradient) }]}
-          >
-            My voice matters.
-          </Text>
         </View>
-      </View>
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { test } from "@playwright/test";
 
-import { getControl, openApp, pressButton, setDevSettings } from "@/e2e/helpers/app";
+import { getControl, openApp, openTab, pressButton, setDevSettings } from "@/e2e/helpers/app";
 import { captureScreen } from "@/e2e/helpers/screenshots";
 
 const NEVER_MS = "600000";
@@ -85,6 +85,14 @@ test("settings", async ({ page }) => {
   await page.goto("/?billingOutcome=offline&clockOffsetHours=960");
   await pressButton(page, "Settings");
   await captureScreen(page, "settings-paused");
+});
+
+test("premium screen after a lapse", async ({ page }) => {
+  await openApp(page, { ownedPlan: "yearly" });
+  await openTab(page, "Practice");
+  await pressButton(page, /^A Kinder Voice/);
+  await setDevSettings(page, { ownedPlan: "none" });
+  await captureScreen(page, "premium-gate");
 });
 
 test("legal pages", async ({ page }) => {

@@ -18,7 +18,7 @@ export default function ContrastWarning({ color, theme, onChange }: Props): Reac
     <Notice
       tone="warning"
       title="Hard to read on this sky"
-      message={`Its contrast is ${contrastLabel}:1, and readable text needs ${MIN_TEXT_CONTRAST}:1.`}
+      message={`Contrast is ${contrastLabel}:1. Aim for at least ${MIN_TEXT_CONTRAST}:1.`}
       action={{
         label: "Use nearest readable color",
         onPress: () =>

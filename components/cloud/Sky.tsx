@@ -7,9 +7,13 @@ import { CLOUD_SKIES, type CloudTheme, SKY_GLOWS } from "@/constants/cloudSkies"
 import { useSvgId } from "@/hooks/useSvgId";
 import { createSeededRandom } from "@/utils/random";
 
+const STAR_COUNT = 48;
+/** Its multiples, modulo 1, spread any number of stars evenly across the width. */
+const GOLDEN_RATIO = 1.618;
+
 const getRandom = createSeededRandom(11);
-const STARS = Array.from({ length: 44 }, () => ({
-  cx: `${getRandom() * 100}%`,
+const STARS = Array.from({ length: STAR_COUNT }, (_, index) => ({
+  cx: `${(((index + 1) * GOLDEN_RATIO) % 1) * 100}%`,
   cy: `${getRandom() ** 1.6 * 90}%`,
   r: 0.6 + getRandom() * 0.9,
 }));

@@ -11,7 +11,7 @@ const VERTICAL_PADDING = 6;
 /** With `PHRASE_HIT_SLOP` around it, this is the height of a touch target. */
 const MIN_HEIGHT = 38;
 /** Allows for the space that breaking between words leaves at the end of a line. */
-const WRAP_TOLERANCE = 1.25;
+const WRAP_TOLERANCE = 1.18;
 const ELLIPSIS = "…";
 
 /** The size includes the padding of the highlight pill. */
@@ -36,26 +36,40 @@ function wrapLines(text: string, fontSize: number, maxWidth: number): string[] {
 function breakLines(text: string, fontSize: number, maxWidth: number): string[] {
   const textWidth = measureText(text, CLOUD_FONT_FACE) * fontSize;
   if (textWidth <= maxWidth) return [text];
-  const balancedWidth = (textWidth / Math.ceil(textWidth / maxWidth)) * WRAP_TOLERANCE;
-  const lines = wrapLines(text, fontSize, Math.min(balancedWidth, maxWidth));
-  if (lines.length <= MAX_LINE_COUNT) return lines;
+  const lines = wrapLines(text, fontSize, maxWidth);
+  if (lines.length <= MAX_LINE_COUNT) {
+    const balancedWidth = Math.min(maxWidth, (textWidth / lines.length) * WRAP_TOLERANCE);
+    const balancedLines = wrapLines(text, fontSize, balancedWidth);
+    const hasBrokenWord = balancedLines.join(" ") !== lines.join(" ");
+    return balancedLines.length > lines.length || hasBrokenWord ? lines : balancedLines;
+  }
   const ellipsisWidth = measureText(ELLIPSIS, CLOUD_FONT_FACE) * fontSize;
-  const remainder = lines.slice(MAX_LINE_COUNT - 1).join(" ");
-  const [lastLine] = wrapLines(remainder, fontSize, maxWidth - ellipsisWidth);
-  const isShortened = lastLine !== remainder;
-  return [...lines.slice(0, MAX_LINE_COUNT - 1), `${lastLine}${isShortened ? ELLIPSIS : ""}`];
+  const [lastLine] = wrapLines(lines[MAX_LINE_COUNT - 1] ?? "", fontSize, maxWidth - ellipsisWidth);
+  return [...lines.slice(0, MAX_LINE_COUNT - 1), `${lastLine}${ELLIPSIS}`];
 }
 
-/** Sets `text` at `preferredFontSize`, but never under the minimum, in a box of `maxWidth`. */
+interface PhraseTextOptions {
+  /** Before `fontScale` applies. */
+  preferredFontSize: number;
+  fontScale: number;
+  maxWidth: number;
+}
+
+/** A text too long for three lines shrinks to the minimum font size, and is then shortened. */
 export function layOutPhraseText(
-  text: string,
-  preferredFontSize: number,
-  maxWidth: number,
+  affirmationText: string,
+  { preferredFontSize, fontScale, maxWidth }: PhraseTextOptions,
 ): PhraseText {
-  const fontSize = Math.max(MIN_CLOUD_FONT_SIZE, Math.round(preferredFontSize));
-  const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
+  const text = affirmationText.replace(/\s+/g, " ");
   const maxTextWidth = maxWidth - 2 * HORIZONTAL_PADDING;
-  const lines = breakLines(text.replace(/\s+/g, " "), fontSize, maxTextWidth);
+  const fittingFontSize =
+    (MAX_LINE_COUNT * maxTextWidth) / (measureText(text, CLOUD_FONT_FACE) * WRAP_TOLERANCE);
+  const minFontSize = MIN_CLOUD_FONT_SIZE * Math.max(1, fontScale);
+  const fontSize = Math.round(
+    Math.max(minFontSize, Math.min(preferredFontSize * fontScale, fittingFontSize)),
+  );
+  const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
+  const lines = breakLines(text, fontSize, maxTextWidth);
   const textWidth = Math.max(...lines.map((line) => measureText(line, CLOUD_FONT_FACE))) * fontSize;
   return {
     lines,

@@ -1,8 +1,8 @@
 import { openTab, pressButton } from "./app";
 
-/** Opens Import through Settings, which offers it whether or not the collection is empty. */
 export async function openImport(page) {
   await openTab(page, "Collection");
+  await pressButton(page, "Collection menu");
   await pressButton(page, "Import a list");
 }
 

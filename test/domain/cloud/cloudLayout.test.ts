@@ -136,6 +136,11 @@ test("places 30 of 100 short affirmations", () => {
   expect(layOutTexts(Array(100).fill("Calm"))).toHaveLength(30);
 });
 
+test("shrinks the text of a small source until all of it fits", () => {
+  const texts = Array(9).fill("I can move slowly and still arrive where I need to be.");
+  expect(layOutTexts(texts)).toHaveLength(9);
+});
+
 test("places no phrase for an empty source", () => {
   expect(layOutTexts([])).toEqual([]);
 });

@@ -69,18 +69,20 @@ export default function AffirmationList({
         <SwipeActions
           affirmation={item}
           isEnabled={selectedIds === null}
-          isSwiped={selectedIds === null && item.id === swipedId}
+          isLastSwiped={selectedIds === null && item.id === swipedId}
           onSwipeStart={setSwipedId}
           onAction={onAction}
-        >
-          <AffirmationRow
-            affirmation={item}
-            query={query}
-            isSelected={selectedIds?.has(item.id)}
-            isRevealed={item.id === revealedId}
-            onAction={onAction}
-          />
-        </SwipeActions>
+          renderRow={(isOpen) => (
+            <AffirmationRow
+              isDisabled={isOpen}
+              affirmation={item}
+              query={query}
+              isSelected={selectedIds?.has(item.id)}
+              isRevealed={item.id === revealedId}
+              onAction={onAction}
+            />
+          )}
+        />
       )}
     />
   );

@@ -18,6 +18,7 @@ type Props = {
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
   isRevealed: boolean;
+  isDisabled: boolean;
   onAction: RowActionHandler;
 };
 
@@ -26,6 +27,7 @@ export default function AffirmationRow({
   query,
   isSelected,
   isRevealed,
+  isDisabled,
   onAction,
 }: Props): ReactElement {
   const { colors } = useTheme();
@@ -46,6 +48,7 @@ export default function AffirmationRow({
         role={isSelecting ? "checkbox" : "button"}
         label={affirmation.text}
         aria-checked={isSelected}
+        disabled={isDisabled}
         onPress={() => onAction(isSelecting ? "select" : "edit", affirmation)}
         onLongPress={handleLongPress}
         style={[styles.body, isSelecting && styles.fullWidth]}
@@ -62,9 +65,10 @@ export default function AffirmationRow({
       </Touchable>
       {!isSelecting && (
         <>
-          <FavoriteButton affirmation={affirmation} />
+          <FavoriteButton affirmation={affirmation} isDisabled={isDisabled} />
           <Touchable
             label={`Options for ${affirmation.text}`}
+            disabled={isDisabled}
             onPress={() => onAction("openMenu", affirmation)}
             style={styles.menuButton}
           >

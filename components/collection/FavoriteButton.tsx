@@ -4,9 +4,19 @@ import IconButton from "@/components/ui/IconButton";
 import type { Affirmation } from "@/domain/collection/affirmation";
 import { useFavoriteToggle } from "@/hooks/useFavoriteToggle";
 
-type Props = { affirmation: Affirmation; variant?: "plain" | "raised"; size?: number };
+type Props = {
+  affirmation: Affirmation;
+  variant?: "plain" | "raised";
+  size?: number;
+  isDisabled?: boolean;
+};
 
-export default function FavoriteButton({ affirmation, variant, size }: Props): ReactElement {
+export default function FavoriteButton({
+  affirmation,
+  variant,
+  size,
+  isDisabled,
+}: Props): ReactElement {
   const toggleFavorite = useFavoriteToggle(affirmation);
   const { isFavorite } = affirmation;
   const idleColor = variant === "raised" ? "primaryColor" : "iconColor";
@@ -17,6 +27,7 @@ export default function FavoriteButton({ affirmation, variant, size }: Props): R
       color={isFavorite ? "favoriteColor" : idleColor}
       variant={variant}
       size={size}
+      isDisabled={isDisabled}
       onPress={toggleFavorite}
     />
   );

@@ -17,32 +17,33 @@ type Props = {
   affirmation: Affirmation;
   isEnabled: boolean;
   /** The row closes when this turns false, as it does when the list recycles the row. */
-  isSwiped: boolean;
+  isLastSwiped: boolean;
   onSwipeStart: (affirmationId: string) => void;
   onAction: RowActionHandler;
-  children: ReactNode;
+  /** `isOpen` is true from the start of a swipe until the row has closed again. */
+  renderRow: (isOpen: boolean) => ReactNode;
 };
 
 /** A swipe to the right toggles the favorite. A swipe to the left uncovers three actions. */
 export default function SwipeActions({
   affirmation,
   isEnabled,
-  isSwiped,
+  isLastSwiped,
   onSwipeStart,
   onAction,
-  children,
+  renderRow,
 }: Props): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const toggleFavorite = useFavoriteToggle(affirmation);
   // A closed row mounts no tiles, which keeps scrolling cheap and hides them from screen readers.
-  const [hasTiles, setHasTiles] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
 
   useEffect(() => {
-    if (hasTiles && !isSwiped) swipeableRef.current?.close();
-  }, [hasTiles, isSwiped]);
+    if (isOpen && !isLastSwiped) swipeableRef.current?.close();
+  }, [isOpen, isLastSwiped]);
 
   function handleSwipeStart(): void {
-    setHasTiles(true);
+    setIsOpen(true);
     onSwipeStart(affirmation.id);
   }
 
@@ -57,7 +58,7 @@ export default function SwipeActions({
     onAction(action, affirmation);
   }
 
-  const leadingTile = hasTiles && (
+  const leadingTile = isOpen && (
     <ActionTile
       icon={affirmation.isFavorite ? "star" : "star-outline"}
       label="Favorite"
@@ -66,7 +67,7 @@ export default function SwipeActions({
       onPress={toggleFavorite}
     />
   );
-  const trailingTiles = hasTiles && (
+  const trailingTiles = isOpen && (
     <>
       <ActionTile
         icon="sunny-outline"
@@ -99,13 +100,11 @@ export default function SwipeActions({
       overshootRight={false}
       onSwipeableOpenStartDrag={handleSwipeStart}
       onSwipeableWillOpen={handleWillOpen}
-      onSwipeableClose={() => setHasTiles(false)}
+      onSwipeableClose={() => setIsOpen(false)}
       renderLeftActions={() => <View style={styles.leading}>{leadingTile}</View>}
       renderRightActions={() => <View style={styles.trailing}>{trailingTiles}</View>}
     >
-      {children}
-      {/* Takes the press that ends a swipe or closes the row, so that it opens no editor. */}
-      {hasTiles && <View style={StyleSheet.absoluteFill} />}
+      {renderRow(isOpen)}
     </Swipeable>
   );
 }

@@ -2,6 +2,8 @@ import { expect, test } from "@playwright/test";
 
 import { dragBy, getControl, openApp, openTab, pressButton } from "@/e2e/helpers/app";
 
+/** Rows are measured and animated between the steps of a gesture, with no event to await. */
+const SETTLE_MS = 800;
 const FIRST_TEXT = "I am calm, and I have time.";
 const SECOND_TEXT = "My breath is a calm place I can always come back to.";
 
@@ -35,6 +37,16 @@ test("a swipe to the right toggles the favorite", async ({ page }) => {
   await expect(getControl(page, "radio", "Favorites, 8")).toBeVisible();
 });
 
+test("a tap on a swiped row closes it without opening the editor", async ({ page }) => {
+  await openCollection(page);
+  const row = getControl(page, "button", FIRST_TEXT);
+  const { y, height } = await row.boundingBox();
+  await dragBy(page, row, -140, 0);
+  await page.waitForTimeout(SETTLE_MS);
+  await page.mouse.click(20, y + height / 2);
+  await expect(row).toBeEnabled();
+});
+
 test("a long press selects the row", async ({ page }) => {
   await openCollection(page);
   await getControl(page, "button", FIRST_TEXT).click({ delay: 800 });
@@ -61,15 +73,15 @@ test("the list scrolls to a row added to 10,000", async ({ page }) => {
 test("a dragged category keeps its index after a reload", async ({ page }) => {
   await openCollection(page);
   await pressButton(page, "Categories");
-  const handle = page.getByTestId("drag-handle-Health");
-  await handle.hover();
+  await page.waitForTimeout(SETTLE_MS);
+  const { x, y } = await page.getByTestId("drag-handle-Health").boundingBox();
+  await page.mouse.move(x, y);
   await page.mouse.down();
-  const { x, y } = await handle.boundingBox();
-  await page.waitForTimeout(400);
+  await page.waitForTimeout(SETTLE_MS);
   await page.mouse.move(x, y + 90, { steps: 20 });
-  await page.waitForTimeout(400);
+  await page.waitForTimeout(SETTLE_MS);
   await page.mouse.up();
-  await page.waitForTimeout(400);
+  await page.waitForTimeout(SETTLE_MS);
   await page.reload();
   await openTab(page, "Collection");
   await expect(page.getByRole("radio")).toHaveText([

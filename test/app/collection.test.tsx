@@ -90,6 +90,12 @@ describe("row menu", () => {
     expect(screen.getByText("I sleep well")).toBeOnTheScreen();
   });
 
+  test("opens the widget choices", async () => {
+    await openCollection();
+    await chooseRowAction("I am calm", "Pin to widget");
+    expect(screen.getByRole("radio", { name: /^Home Screen/ })).toBeOnTheScreen();
+  });
+
   test("copies the text", async () => {
     await openCollection();
     await chooseRowAction("I am calm", "Copy");

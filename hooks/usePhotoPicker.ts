@@ -11,8 +11,7 @@ export function usePhotoPicker(): (maxPhotoCount: number) => Promise<Photo[]> {
   function offerLimitedPicker(): Promise<boolean> {
     return requestConfirmation({
       title: "Photo access is off",
-      message:
-        "You can still choose photos, and Mornleaf sees only the ones you pick. To change access, open Settings.",
+      message: "You can still choose photos. Mornleaf sees only the ones you pick.",
       confirmLabel: "Choose photos",
       secondaryAction: { label: "Open Settings", onPress: () => systemSettings.openAppSettings() },
     });

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import Icon from "@/components/ui/Icon";
 import Touchable from "@/components/ui/Touchable";
 import { BOARD_HEIGHT, BOARD_WIDTH } from "@/constants/boards";
-import { RADII, SIZES } from "@/constants/spacing";
+import { RADII, SIZES, SPACING } from "@/constants/spacing";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { VisionBoard } from "@/domain/boards/visionBoard";
 import { useElementSize } from "@/hooks/useElementSize";
@@ -20,7 +20,7 @@ type Props = {
   onCreate: () => void;
 };
 
-/** Thumbnails in a row. Once they scroll, the New board button narrows and stays in view. */
+/** Thumbnails in a row. Once they scroll, the New board button narrows and comes first. */
 export default function BoardList({ boards, onOpen, onCreate }: Props): ReactElement {
   const { colors } = useTheme();
   const [size, handleLayout] = useElementSize();
@@ -30,40 +30,41 @@ export default function BoardList({ boards, onOpen, onCreate }: Props): ReactEle
     width: isScrollable ? SIZES.control : width,
     height: (width * BOARD_HEIGHT) / BOARD_WIDTH,
   };
+  const newBoardButton = (
+    <Touchable
+      label="New board"
+      onPress={() => onCreate()}
+      style={[styles.newBoard, buttonSize, { borderColor: colors.iconColor }]}
+    >
+      <Icon name="add" size={26} />
+    </Touchable>
+  );
   return (
     <View onLayout={handleLayout} style={styles.row}>
       {size && (
-        <>
-          <FlatList
-            horizontal
-            data={boards}
-            renderItem={({ item }) => (
-              <BoardThumbnail board={item} width={width} onPress={onOpen} />
-            )}
-            scrollEnabled={isScrollable}
-            showsHorizontalScrollIndicator={false}
-            initialNumToRender={COLUMN_COUNT}
-            windowSize={3}
-            style={styles.list}
-            contentContainerStyle={styles.listContent}
-          />
-          <Touchable
-            label="New board"
-            onPress={() => onCreate()}
-            style={[styles.newBoard, buttonSize, { borderColor: colors.iconColor }]}
-          >
-            <Icon name="add" size={26} />
-          </Touchable>
-        </>
+        <FlatList
+          horizontal
+          data={boards}
+          renderItem={({ item }) => <BoardThumbnail board={item} width={width} onPress={onOpen} />}
+          ListHeaderComponent={isScrollable ? newBoardButton : null}
+          ListFooterComponent={isScrollable ? null : newBoardButton}
+          scrollEnabled={isScrollable}
+          showsHorizontalScrollIndicator={false}
+          initialNumToRender={COLUMN_COUNT}
+          windowSize={3}
+          style={styles.list}
+          contentContainerStyle={styles.listContent}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: GAP, minHeight: SIZES.touchTarget },
-  list: { flexGrow: 0, flexShrink: 1 },
-  listContent: { columnGap: GAP },
+  row: { minHeight: SIZES.touchTarget },
+  // The list scrolls to the edges of the screen, past the padding of the page.
+  list: { marginHorizontal: -SPACING.screen },
+  listContent: { columnGap: GAP, paddingHorizontal: SPACING.screen },
   newBoard: {
     alignItems: "center",
     justifyContent: "center",

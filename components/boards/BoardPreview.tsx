@@ -20,17 +20,17 @@ export default function BoardPreview({ board, scale }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.board, size, { backgroundColor: board.backgroundColor }]}>
       {getVisibleTiles(board.tiles).map((tile) => (
-        <View
+        <TileContent
           key={tile.id}
+          tile={tile}
+          scale={scale}
           style={{
             position: "absolute",
             left: tile.x * scale,
             top: tile.y * scale,
             transform: [{ rotate: `${tile.rotation}deg` }],
           }}
-        >
-          <TileContent tile={tile} scale={scale} />
-        </View>
+        />
       ))}
     </View>
   );

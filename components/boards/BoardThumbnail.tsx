@@ -20,7 +20,7 @@ export default function BoardThumbnail({ board, width, onPress }: Props): ReactE
       style={[styles.thumbnail, { width }]}
     >
       <BoardPreview board={board} scale={width / BOARD_WIDTH} />
-      <AppText variant="detailMedium" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+      <AppText variant="detailMedium" numberOfLines={1} maxFontSizeMultiplier={1.5}>
         {board.name}
       </AppText>
     </Touchable>

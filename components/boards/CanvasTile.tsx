@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { type AccessibilityActionEvent, AccessibilityInfo, StyleSheet, View } from "react-native";
+import { type AccessibilityActionEvent, AccessibilityInfo, StyleSheet } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
 import { BOARD_WIDTH } from "@/constants/boards";
@@ -74,11 +74,14 @@ export default function CanvasTile({
       accessibilityHint="Shows the tools for this tile below the board"
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={runAction}
+      onAccessibilityTap={() => onActivate(tile.id)}
       style={[styles.tile, { left: -width / 2, top: -height / 2, width, height }, liveStyle]}
     >
-      <View style={{ transform: [{ scale: BOARD_WIDTH / tile.w }] }}>
-        <TileContent tile={tile} scale={scale} />
-      </View>
+      <TileContent
+        tile={tile}
+        scale={scale}
+        style={{ transform: [{ scale: BOARD_WIDTH / tile.w }] }}
+      />
     </Animated.View>
   );
 }

@@ -22,7 +22,7 @@ export default function EmptyBoard({ backgroundColor }: Props): ReactElement {
         variant="detail"
         isCentered
         maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-        style={{ color }}
+        style={[styles.message, { color }]}
       >
         Begin with a photo, a few words or one of your affirmations.
       </AppText>
@@ -40,4 +40,5 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
   },
   title: { maxWidth: 260, marginTop: SPACING.lg },
+  message: { maxWidth: 240 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
 import { RADII, SPACING } from "@/constants/spacing";
+import { MAX_CHROME_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
 
 import CollageIllustration from "./CollageIllustration";
@@ -16,8 +17,12 @@ export default function EmptyShelf({ onCreate }: Props): ReactElement {
     <View style={[styles.card, { backgroundColor: colors.raisedBackground }]}>
       <CollageIllustration width={104} />
       <View style={styles.text}>
-        <AppText variant="detail" color="secondaryText">
-          Gather photos and words for the life you’re moving toward.
+        <AppText
+          variant="detail"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        >
+          Gather photos and words for the life you want.
         </AppText>
         <Button label="New board" icon="add" variant="tinted" isCompact onPress={onCreate} />
       </View>

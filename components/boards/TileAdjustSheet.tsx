@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import AppText from "@/components/ui/AppText";
+import Button from "@/components/ui/Button";
 import IconButton from "@/components/ui/IconButton";
 import { SPACING } from "@/constants/spacing";
 import { MAX_CHROME_FONT_SCALE } from "@/constants/typography";
@@ -29,15 +30,14 @@ export default function TileAdjustSheet({ board, tileId, onClose }: Props): Reac
             >
               {row.label}
             </AppText>
-            {row.controls.map(({ name, label, icon }) => (
-              <IconButton
-                key={name}
-                icon={icon}
-                label={label}
-                variant="filled"
-                onPress={() => adjustTile(board.id, tileId, name)}
-              />
-            ))}
+            {row.controls.map(({ name, label, icon }) => {
+              const buttonProps = { label, onPress: () => adjustTile(board.id, tileId, name) };
+              return icon ? (
+                <IconButton key={name} {...buttonProps} icon={icon} variant="filled" />
+              ) : (
+                <Button key={name} {...buttonProps} variant="plain" isCompact />
+              );
+            })}
           </View>
         ))}
       </View>

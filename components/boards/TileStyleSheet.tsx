@@ -4,15 +4,15 @@ import { StyleSheet, View } from "react-native";
 import ColorChoices from "@/components/ui/ColorChoices";
 import FontPicker from "@/components/ui/FontPicker";
 import SegmentedControl from "@/components/ui/SegmentedControl";
-import { PHOTO_FRAME_LABELS, PHOTO_FRAMES, TILE_COLORS } from "@/constants/boards";
+import { TILE_COLORS } from "@/constants/boards";
 import { SPACING } from "@/constants/spacing";
 import { useAppStore } from "@/contexts/StoreContext";
 import type { Tile, VisionBoard } from "@/domain/boards/visionBoard";
 import type { TileChanges } from "@/state/boardSlice";
 
 import BoardPreviewSheet from "./BoardPreviewSheet";
+import FrameChoices from "./FrameChoices";
 
-const FRAME_OPTIONS = PHOTO_FRAMES.map((value) => ({ value, label: PHOTO_FRAME_LABELS[value] }));
 const SLANT_OPTIONS = [
   { value: "regular", label: "Regular" },
   { value: "italic", label: "Italic" },
@@ -34,10 +34,9 @@ export default function TileStyleSheet({ board, tile, onClose }: Props): ReactEl
   if (tile.kind === "image") {
     return (
       <BoardPreviewSheet title="Photo frame" board={board} onClose={onClose}>
-        <SegmentedControl
-          label="Frame"
-          options={FRAME_OPTIONS}
-          value={tile.frame}
+        <FrameChoices
+          tile={tile}
+          backgroundColor={board.backgroundColor}
           onChange={(frame) => changeStyle({ frame })}
         />
       </BoardPreviewSheet>

@@ -4,7 +4,8 @@ import type { TileAdjustment } from "@/domain/boards/tileAdjustments";
 interface AdjustmentControl {
   name: TileAdjustment;
   label: string;
-  icon: IconName;
+  /** A control without an icon shows its label. */
+  icon?: IconName;
 }
 
 /** The rows of the Adjust sheet. Each control is also an accessibility action of a tile. */
@@ -35,7 +36,7 @@ export const ADJUSTMENT_ROWS: readonly { label: string; controls: AdjustmentCont
   {
     label: "Rotate",
     controls: [
-      { name: "straighten", label: "Straighten", icon: "square-outline" },
+      { name: "straighten", label: "Straighten" },
       { name: "rotateLeft", label: "Rotate left", icon: "return-up-back" },
       { name: "rotateRight", label: "Rotate right", icon: "return-up-forward" },
     ],

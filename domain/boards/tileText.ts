@@ -14,6 +14,10 @@ const VERTICAL_PADDING = 0.08;
 /** Text is fitted at this mean side, so its line breaks do not depend on the size of the tile. */
 const REFERENCE_SIDE = 300;
 
+/** Fractions of the font size that would fill a tile. Below the first, long words are broken. */
+const MIN_UNBROKEN_SIZE_RATIO = 0.4;
+const BROKEN_SIZE_RATIO = 0.9;
+
 const MIN_WRAP_WIDTH_EM = 9;
 const WRAPPED_ASPECT_RATIO = 2;
 const WIDTH_TOLERANCE = 1.01;
@@ -25,6 +29,16 @@ export function getTileFontFace({ font, isItalic }: TileText): FontFace {
   return isItalic ? `${font}Italic` : font;
 }
 
+/** Returns the width in em, which is at least 1. */
+function measureWidestLine(lines: readonly string[], fontFace: FontFace): number {
+  return Math.max(1, ...lines.map((line) => measureText(line, fontFace)));
+}
+
+/** Leaves at least a third of `side`, which matters for a very narrow tile. */
+function subtractPadding(side: number, padding: number): number {
+  return Math.max(side - 2 * padding * REFERENCE_SIDE, side / 3);
+}
+
 /** Returns the lines of a text tile and their font size in board units. */
 export function layOutTileText(tile: TileText & Pick<Tile, "w" | "h">): {
   fontSize: number;
@@ -33,16 +47,26 @@ export function layOutTileText(tile: TileText & Pick<Tile, "w" | "h">): {
   const text = tile.text ?? "";
   const fontFace = getTileFontFace(tile);
   const scale = REFERENCE_SIDE / Math.sqrt(tile.w * tile.h);
-  const maxWidth = tile.w * scale - 2 * HORIZONTAL_PADDING * REFERENCE_SIDE;
-  const maxHeight = tile.h * scale - 2 * VERTICAL_PADDING * REFERENCE_SIDE;
+  const maxWidth = subtractPadding(tile.w * scale, HORIZONTAL_PADDING);
+  const maxHeight = subtractPadding(tile.h * scale, VERTICAL_PADDING);
   const textArea = Math.max(1, measureText(text, fontFace)) * TILE_LINE_HEIGHT_RATIO;
-  // No larger size can fit the area. Below half of it, breaking a word reads better than shrinking.
+  // No larger size can fit the area.
   const maxFontSize = Math.ceil(Math.sqrt((maxWidth * maxHeight) / textArea));
-  const box = { fontFace, maxWidth, maxHeight, lineHeightRatio: TILE_LINE_HEIGHT_RATIO };
-  const minFontSize = Math.ceil(maxFontSize / 2);
-  const { fontSize, lines } = fitText(text, { ...box, minFontSize, maxFontSize });
+  const box = {
+    fontFace,
+    maxWidth,
+    maxHeight,
+    maxFontSize,
+    lineHeightRatio: TILE_LINE_HEIGHT_RATIO,
+  };
+  const unbrokenText = fitText(text, { ...box, minFontSize: 1 });
+  const { fontSize, lines } =
+    unbrokenText.fontSize >= MIN_UNBROKEN_SIZE_RATIO * maxFontSize
+      ? unbrokenText
+      : fitText(text, { ...box, minFontSize: BROKEN_SIZE_RATIO * maxFontSize });
   const heightLimit = maxHeight / (lines.length * TILE_LINE_HEIGHT_RATIO);
-  return { fontSize: Math.min(fontSize, heightLimit) / scale, lines };
+  const widthLimit = maxWidth / measureWidestLine(lines, fontFace);
+  return { fontSize: Math.min(fontSize, heightLimit, widthLimit) / scale, lines };
 }
 
 /** Solves `side² = (width + 2 * paddingX * side) * (height + 2 * paddingY * side)` for `side`. */
@@ -70,7 +94,7 @@ export function measureTextTile(tile: TileText, fontSize: number): Size {
     lineHeightRatio: TILE_LINE_HEIGHT_RATIO,
   });
   const { width, height } = addPadding({
-    width: Math.max(1, ...lines.map((line) => measureText(line, fontFace))) * WIDTH_TOLERANCE,
+    width: measureWidestLine(lines, fontFace) * WIDTH_TOLERANCE,
     height: lines.length * TILE_LINE_HEIGHT_RATIO,
   });
   const scale = Math.min(

@@ -1,10 +1,10 @@
 import { test } from "@playwright/test";
 
+import { renderBmp } from "@/dev/sampleData/raster";
+import { SAMPLE_PICTURES } from "@/dev/sampleData/samplePictures";
 import { getControl, openApp, openTab, pressButton, setDevSettings } from "@/e2e/helpers/app";
 import { choosePhotos, createBoard, getTile, openBoard } from "@/e2e/helpers/boards";
 import { captureScreen } from "@/e2e/helpers/screenshots";
-import { renderBmp } from "@/dev/sampleData/raster";
-import { SAMPLE_PICTURES } from "@/dev/sampleData/samplePictures";
 
 function createPhotoFiles() {
   return Object.entries(SAMPLE_PICTURES).map(([name, layers]) => ({

@@ -9,12 +9,12 @@ import { getBoardLayout } from "@/domain/boards/boardLayout";
 import type { TileAdjustment } from "@/domain/boards/tileAdjustments";
 import { getVisibleTiles } from "@/domain/boards/tileLayers";
 import type { Tile, VisionBoard } from "@/domain/boards/visionBoard";
+import { useCanvasGestures } from "@/hooks/useCanvasGestures";
 import type { Size } from "@/utils/geometry";
 
 import CanvasTile from "./CanvasTile";
 import EmptyBoard from "./EmptyBoard";
 import SelectionOverlay from "./SelectionOverlay";
-import { useCanvasGestures } from "./useCanvasGestures";
 
 type Props = {
   board: VisionBoard;

@@ -9,6 +9,7 @@ import { MAX_CHROME_FONT_SCALE } from "@/constants/typography";
 import { useAppStore } from "@/contexts/StoreContext";
 import type { VisionBoard } from "@/domain/boards/visionBoard";
 import { useElementSize } from "@/hooks/useElementSize";
+import { usePhotoImport } from "@/hooks/usePhotoImport";
 
 import BoardCanvas from "./BoardCanvas";
 import EditorSheets, { type EditorSheetName } from "./EditorSheets";
@@ -16,7 +17,6 @@ import HistoryBar from "./HistoryBar";
 import PhotoImportProgress from "./PhotoImportProgress";
 import TileToolbar from "./TileToolbar";
 import Toolbar from "./Toolbar";
-import { usePhotoImport } from "./usePhotoImport";
 
 type Props = { board: VisionBoard; imageRef: RefObject<View | null> };
 

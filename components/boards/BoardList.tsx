@@ -63,7 +63,7 @@ export default function BoardList({ boards, onOpen, onCreate }: Props): ReactEle
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.touchTarget },
   // The list scrolls to the edges of the screen, past the padding of the page.
-  list: { marginHorizontal: -SPACING.screen },
+  list: { flexGrow: 0, marginHorizontal: -SPACING.screen },
   listContent: { columnGap: GAP, paddingHorizontal: SPACING.screen },
   newBoard: {
     alignItems: "center",

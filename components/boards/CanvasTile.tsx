@@ -6,11 +6,11 @@ import { BOARD_WIDTH } from "@/constants/boards";
 import type { TileAdjustment } from "@/domain/boards/tileAdjustments";
 import { getCenter } from "@/domain/boards/tileBounds";
 import type { Tile } from "@/domain/boards/visionBoard";
+import type { TileDraft } from "@/hooks/useCanvasGestures";
+import { useLiveBounds } from "@/hooks/useLiveBounds";
 
 import { ADJUSTMENT_ROWS } from "./adjustmentControls";
 import TileContent from "./TileContent";
-import type { TileDraft } from "./useCanvasGestures";
-import { useLiveBounds } from "./useLiveBounds";
 
 const ADJUSTMENT_CONTROLS = ADJUSTMENT_ROWS.flatMap((row) => row.controls);
 const ACCESSIBILITY_ACTIONS = [

@@ -5,8 +5,7 @@ import AppText from "@/components/ui/AppText";
 import ProgressBar from "@/components/ui/ProgressBar";
 import { SPACING } from "@/constants/spacing";
 import { MAX_CHROME_FONT_SCALE } from "@/constants/typography";
-
-import type { ImportProgress } from "./usePhotoImport";
+import type { ImportProgress } from "@/hooks/usePhotoImport";
 
 type Props = ImportProgress;
 

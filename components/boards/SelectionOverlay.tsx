@@ -6,10 +6,10 @@ import { BOARD_HEIGHT, BOARD_WIDTH, GUIDE_COLOR } from "@/constants/boards";
 import { DARK_INK, WHITE } from "@/constants/colors";
 import { HANDLE_OFFSET, TILE_HANDLES } from "@/domain/boards/tileHandles";
 import type { Tile } from "@/domain/boards/visionBoard";
+import type { TileDraft } from "@/hooks/useCanvasGestures";
+import { useLiveBounds } from "@/hooks/useLiveBounds";
 
 import SelectionHandle from "./SelectionHandle";
-import type { TileDraft } from "./useCanvasGestures";
-import { useLiveBounds } from "./useLiveBounds";
 
 type Props = { tile: Tile; scale: number; draft: SharedValue<TileDraft> };
 

@@ -2,20 +2,17 @@ import { screen } from "@testing-library/react-native";
 
 import { createBoard, createLargeGrapheme } from "@/test/helpers/boardRecords";
 import {
-  BOARD_LAYOUT,
-  fireBoardGesture,
+  dragBoardDown,
   getStoredBoards,
   getStoredTiles,
+  pinchBoard,
   renderBoard,
+  rotateOnBoard,
   runTileAction,
   tapBoard,
-  toCanvasPoint,
 } from "@/test/helpers/boardScreen";
 import { createAffirmations } from "@/test/helpers/records";
 import { enterText, openTab, pressButton, pressControl, renderAppWithData } from "@/test/helpers/renderApp";
-
-/** The center of a tile with the default bounds. */
-const CENTER = toCanvasPoint(100, 100);
 
 describe("boards", () => {
   async function submitNewBoard(name, visionBoards = []) {
@@ -141,28 +138,26 @@ describe("gestures", () => {
 
   test("a drag stores the position in board units", async () => {
     const services = await renderBoard([{}]);
-    const start = { ...CENTER, translationX: 0, translationY: 0 };
-    await fireBoardGesture("pan", start, { translationY: 50 * BOARD_LAYOUT.scale });
+    await dragBoardDown(100, 100, 50);
     expect(await getStoredTiles(services)).toMatchObject([{ x: 40, y: expect.closeTo(110) }]);
   });
 
   test("a drag on the background writes nothing", async () => {
     const { keyValueStorage } = await renderBoard([{}]);
     keyValueStorage.writtenKeys.length = 0;
-    await fireBoardGesture("pan", toCanvasPoint(300, 400), { translationY: 50 });
+    await dragBoardDown(300, 400, 50);
     expect(keyValueStorage.writtenKeys).toEqual([]);
   });
 
   test("a pinch stores the size", async () => {
     const services = await renderBoard([{}]);
-    await fireBoardGesture("pinch", { focalX: CENTER.x, focalY: CENTER.y, scale: 1 }, { scale: 1.5 });
+    await pinchBoard(100, 100, 1.5);
     expect(await getStoredTiles(services)).toMatchObject([{ w: 180, h: 120 }]);
   });
 
   test("a two-finger turn stores the rotation", async () => {
     const services = await renderBoard([{}]);
-    const start = { anchorX: CENTER.x, anchorY: CENTER.y, rotation: 0 };
-    await fireBoardGesture("rotation", start, { rotation: Math.PI / 6 });
+    await rotateOnBoard(100, 100, Math.PI / 6);
     expect(await getStoredTiles(services)).toMatchObject([{ rotation: expect.closeTo(30) }]);
   });
 });

@@ -9,7 +9,7 @@ import { createBoard } from "./boardRecords";
 import { flushEffects, openTab, pressButton, renderAppWithData } from "./renderApp";
 
 /** The layout for the size that the mock of `useElementSize` reports. */
-export const BOARD_LAYOUT = getBoardLayout({ width: 350, height: 520 }, 16);
+const BOARD_LAYOUT = getBoardLayout({ width: 350, height: 520 }, 16);
 
 export async function openFirstBoard() {
   await openTab("Practice");
@@ -37,14 +37,12 @@ export async function runTileAction(name, actionName) {
 }
 
 /** Converts a point in board units to a point on the canvas. */
-export function toCanvasPoint(x, y) {
+function toCanvasPoint(x, y) {
   const { left, top, scale } = BOARD_LAYOUT;
   return { x: left + x * scale, y: top + y * scale };
 }
 
-/** `startEvent` is sent when the gesture starts, and `changes` are applied by its one update. */
-export async function fireBoardGesture(name, startEvent, changes = {}) {
-  const endEvent = { ...startEvent, ...changes };
+async function fireBoardGesture(name, startEvent, endEvent) {
   const events = [
     { ...startEvent, state: State.BEGAN },
     { ...startEvent, state: State.ACTIVE },
@@ -53,8 +51,35 @@ export async function fireBoardGesture(name, startEvent, changes = {}) {
   ];
   act(() => fireGestureHandler(getByGestureTestId(`board-${name}`), events));
   await flushEffects();
+  // The gesture detector takes its new callbacks one task after the render.
+  await flushEffects();
+}
+
+/** Each point is [x, y] in board units. */
+function touchBoard(...points) {
+  const allTouches = points.map(([x, y]) => toCanvasPoint(x, y));
+  getByGestureTestId("board-pan").handlers.onTouchesDown({ allTouches });
 }
 
 export function tapBoard(x, y) {
-  return fireBoardGesture("tap", toCanvasPoint(x, y));
+  return fireBoardGesture("tap", toCanvasPoint(x, y), toCanvasPoint(x, y));
+}
+
+export function dragBoardDown(x, y, distance) {
+  touchBoard([x, y]);
+  return fireBoardGesture(
+    "pan",
+    { translationY: 0 },
+    { translationY: distance * BOARD_LAYOUT.scale },
+  );
+}
+
+export function pinchBoard(x, y, scale) {
+  touchBoard([x - 90, y], [x + 90, y]);
+  return fireBoardGesture("pinch", { scale: 1 }, { scale });
+}
+
+export function rotateOnBoard(x, y, radians) {
+  touchBoard([x - 90, y], [x + 90, y]);
+  return fireBoardGesture("rotation", { rotation: 0 }, { rotation: radians });
 }

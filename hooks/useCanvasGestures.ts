@@ -52,7 +52,8 @@ export function useCanvasGestures({
   const activeTarget = useSharedValue<TouchTarget | null>(null);
   const activeGestureCount = useSharedValue(0);
   const isRotating = useSharedValue(false);
-  const touchStart = useSharedValue<Point>({ x: 0, y: 0 });
+  /** The target under the fingers when the last of them touched down. */
+  const touchedTarget = useSharedValue<TouchTarget | null>(null);
   const scene = {
     targets: tiles.map(({ id, x, y, w, h, rotation }) => ({
       tileId: id,
@@ -77,8 +78,9 @@ export function useCanvasGestures({
     return { x: (x - left) / scale, y: (y - top) / scale };
   };
 
-  const startGesture = (target: TouchTarget | null): void => {
+  const startGesture = (): void => {
     "worklet";
+    const target = touchedTarget.get();
     activeGestureCount.set(activeGestureCount.get() + 1);
     if (activeTarget.get() || !target) return;
     activeTarget.set(target);
@@ -128,14 +130,15 @@ export function useCanvasGestures({
     .withTestId("board-pan")
     .minDistance(TAP_TOLERANCE)
     .averageTouches(true)
-    .onBegin(({ x, y }) => touchStart.set(toBoardPoint(x, y)))
-    .onStart(({ x, y, numberOfPointers }) =>
-      startGesture(
-        numberOfPointers > 1
-          ? findPinchTarget(scene, toBoardPoint(x, y))
-          : findTouchTarget(scene, touchStart.get()),
-      ),
-    )
+    .onTouchesDown(({ allTouches: [first, second] }) => {
+      if (!first) return;
+      touchedTarget.set(
+        second
+          ? findPinchTarget(scene, toBoardPoint((first.x + second.x) / 2, (first.y + second.y) / 2))
+          : findTouchTarget(scene, toBoardPoint(first.x, first.y)),
+      );
+    })
+    .onStart(startGesture)
     .onChange(({ translationX, translationY, changeX, changeY }) => {
       const target = activeTarget.get();
       if (target?.handle) dragHandle(target, { x: translationX / scale, y: translationY / scale });
@@ -145,17 +148,15 @@ export function useCanvasGestures({
 
   const pinchGesture = Gesture.Pinch()
     .withTestId("board-pinch")
-    .onStart(({ focalX, focalY }) =>
-      startGesture(findPinchTarget(scene, toBoardPoint(focalX, focalY))),
-    )
+    .onStart(startGesture)
     .onChange(({ scaleChange }) => transformTile((bounds) => scaleBounds(bounds, scaleChange)))
     .onEnd(endGesture);
 
   const rotationGesture = Gesture.Rotation()
     .withTestId("board-rotation")
-    .onStart(({ anchorX, anchorY }) => {
+    .onStart(() => {
       isRotating.set(true);
-      startGesture(findPinchTarget(scene, toBoardPoint(anchorX, anchorY)));
+      startGesture();
     })
     .onChange(({ rotationChange }) =>
       transformTile((bounds) => rotateBounds(bounds, (rotationChange * 180) / Math.PI)),

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { createFakeKeyValueStorage } from "@/test/fakes/fakeKeyValueStorage";
-import { createJournalEntry } from "@/test/helpers/journalRecords";
+import { createJournalEntry, KINDER_VOICE_LOCATIONS } from "@/test/helpers/journalRecords";
 import { createAffirmations } from "@/test/helpers/records";
 import {
   enterText,
@@ -139,6 +139,14 @@ describe("editor", () => {
     await enterText("Entry", "a".repeat(500_000));
     expect(screen.getByLabelText("Entry")).toHaveDisplayValue("My words");
     expect(screen.getByRole("alert")).toHaveTextContent(/wasn’t added/);
+  });
+
+  test("shows the program, day and prompt of a program entry", async () => {
+    const { program, step } = KINDER_VOICE_LOCATIONS[2];
+    await openJournal([createJournalEntry({ programId: program.id, stepId: step.id })]);
+    await pressButton(/A saved entry/);
+    expect(screen.getByText("A Kinder Voice · Day 2")).toBeOnTheScreen();
+    expect(screen.getByText(step.prompt)).toBeOnTheScreen();
   });
 
   test("shows the affirmation of an entry that was started on Today", async () => {

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { RootScreenProps } from "@/app/navigation/routes";
 import BackHeader from "@/components/layout/BackHeader";
 import PageLayout from "@/components/layout/PageLayout";
-import { PRIVACY_STATEMENT, TERMS_OF_USE } from "@/components/settings/legalDocuments";
+import { PRIVACY_TEXT, TERMS_TEXT } from "@/components/settings/policyTexts";
 import LegalText from "@/components/settings/LegalText";
 import LicenseList from "@/components/settings/LicenseList";
 
@@ -17,8 +17,8 @@ export default function LegalScreen({ route }: RootScreenProps<"Legal">): ReactE
       isGrouped={page === "licenses"}
       isScrollable
     >
-      {page === "terms" && <LegalText document={TERMS_OF_USE} />}
-      {page === "privacy" && <LegalText document={PRIVACY_STATEMENT} />}
+      {page === "terms" && <LegalText policy={TERMS_TEXT} />}
+      {page === "privacy" && <LegalText policy={PRIVACY_TEXT} />}
       {page === "licenses" && <LicenseList />}
     </PageLayout>
   );

@@ -4,15 +4,15 @@ import { StyleSheet, View } from "react-native";
 import AppText from "@/components/ui/AppText";
 import { SPACING } from "@/constants/spacing";
 
-import type { LegalDocument } from "./legalDocuments";
+import type { PolicyText } from "./policyTexts";
 
-type Props = { document: LegalDocument };
+type Props = { policy: PolicyText };
 
-export default function LegalText({ document }: Props): ReactElement {
+export default function LegalText({ policy }: Props): ReactElement {
   return (
     <>
-      <AppText variant="title">{document.summary}</AppText>
-      {document.sections.map(({ heading, body }) => (
+      <AppText variant="title">{policy.summary}</AppText>
+      {policy.sections.map(({ heading, body }) => (
         <View key={heading} style={styles.section}>
           <AppText role="heading" variant="bodyStrong">
             {heading}

@@ -1,9 +1,9 @@
-export interface LegalDocument {
+export interface PolicyText {
   summary: string;
   sections: readonly { heading: string; body: string }[];
 }
 
-export const PRIVACY_STATEMENT: LegalDocument = {
+export const PRIVACY_TEXT: PolicyText = {
   summary: "Mornleaf collects no data about you.",
   sections: [
     {
@@ -33,7 +33,7 @@ export const PRIVACY_STATEMENT: LegalDocument = {
   ],
 };
 
-export const TERMS_OF_USE: LegalDocument = {
+export const TERMS_TEXT: PolicyText = {
   summary: "Mornleaf is free to use. Premium is optional.",
   sections: [
     {

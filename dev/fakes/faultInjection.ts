@@ -18,6 +18,10 @@ export function withStorageFaults(storage: KeyValueStorage): KeyValueStorage {
     },
     async multiGet(keys) {
       assertSuccess("storageReads");
+      const isJournalRead = keys.some((key) => key.includes(":journalEntries:"));
+      if (isJournalRead && devSettings.getState().storageReads === "failJournal") {
+        throw new Error('Dev setting storageReads is "failJournal"');
+      }
       return storage.multiGet(keys);
     },
     async multiSet(pairs) {

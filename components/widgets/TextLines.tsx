@@ -26,10 +26,13 @@ export default function TextLines({
   const firstRowCenter =
     frame.y + freeHeight * VERTICAL_RATIOS[text.verticalAlignment] + rowHeight / 2;
   // The view of a line is larger than its row on every side, so that no letter is clipped.
+  const width = frame.width + 2 * fontSize;
   const lineStyle = {
     left: frame.x - fontSize,
-    width: frame.width + 2 * fontSize,
-    paddingHorizontal: fontSize,
+    width,
+    maxWidth: width,
+    paddingLeft: textBlock.alignment === "left" ? fontSize : 0,
+    paddingRight: textBlock.alignment === "right" ? fontSize : 0,
     lineHeight: 2 * fontSize,
     color,
     fontSize,

@@ -13,8 +13,9 @@ import { createFillLayer } from "@/domain/widgets/widgetSurface";
 import LayerCanvas from "./LayerCanvas";
 import TextLines from "./TextLines";
 
-/** Low, because the blur also tints, and the phone draws the panel without it. */
-const BLUR_INTENSITY = 4;
+/** Faint, because a blur also tints and saturates, and the phone draws the panel without one. */
+const BLUR_INTENSITY = 12;
+const BLUR_OPACITY = 0.2;
 
 function tintAppearance({ foreground }: Appearance): Appearance {
   const { surface, content } = TINTED_PREVIEW_COLORS;
@@ -83,5 +84,5 @@ const styles = StyleSheet.create({
   frame: { pointerEvents: "none" },
   shadow: { boxShadow: WIDGET_SHADOW },
   surface: { flex: 1, overflow: "hidden" },
-  blur: { position: "absolute", overflow: "hidden" },
+  blur: { position: "absolute", overflow: "hidden", opacity: BLUR_OPACITY },
 });

@@ -51,13 +51,13 @@ function createBackdrop(lockStyle: LockStyle, bounds: Box, cornerRadius: number)
 
 function arrangeCircle(lockStyle: LockStyle, glyphPath: string | null): Arrangement {
   const backdrop = createBackdrop(lockStyle, CIRCLE_BOUNDS, CIRCLE_BOUNDS.width / 2);
-  const content = insetBox(CIRCLE_BOUNDS, backdrop.length > 0 ? 4 : 1);
+  const content = insetBox(CIRCLE_BOUNDS, backdrop.length > 0 ? 5 : 2);
   const glyphSize = lockStyle === "emblem" ? 20 : 15;
   const glyphBox = alignSquare(insetBox(CIRCLE_BOUNDS, 7), glyphSize, 0.5, 0);
   const textInsets =
     glyphPath === null ? { top: 8, bottom: 8 } : { top: glyphBox.y + glyphSize, bottom: 8 };
   return {
-    textBox: insetBox(CIRCLE_BOUNDS, textInsets),
+    textBox: insetBox(CIRCLE_BOUNDS, { ...textInsets, left: content.x, right: content.x }),
     textCircle: content,
     alignment: "center",
     verticalAlignment: "center",

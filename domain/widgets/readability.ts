@@ -1,3 +1,5 @@
+import { colord } from "colord";
+
 import { BLACK, WHITE } from "@/constants/colors";
 import { WIDGET_REFERENCE_SIZES } from "@/constants/widgetMetrics";
 import { mixColors } from "@/utils/color";
@@ -14,6 +16,8 @@ import { createFillLayer, createSurfaceLayers } from "./widgetSurface";
 
 const SAMPLES_PER_SEGMENT = 6;
 const SCRIM_OPACITY_STEP = 0.08;
+const DARK_SHADE_SATURATION = 52;
+const DARK_SHADE_LIGHTNESS = 17;
 
 /** Widens the sampled range to cover the colors between samples, and 8-bit rounding. */
 const SAMPLING_MARGIN = 0.025;
@@ -68,6 +72,16 @@ function getSurfaceColorRange(layers: readonly RectangleLayer[]): string[] {
   ];
 }
 
+/** Keeps the hue of `color`, which mixing with black would turn to gray. */
+function createDarkShade(color: string): string {
+  const { h, s } = colord(color).toHsl();
+  return colord({
+    h,
+    s: Math.min(s * 1.4, DARK_SHADE_SATURATION),
+    l: DARK_SHADE_LIGHTNESS,
+  }).toHex();
+}
+
 export interface ReadableSurface {
   layers: RectangleLayer[];
   textColor: string;
@@ -77,7 +91,7 @@ export interface ReadableSurface {
 export function selectAutomaticTextColor(layers: RectangleLayer[]): ReadableSurface {
   const colorRange = getSurfaceColorRange(layers);
   const [darkest = BLACK] = colorRange;
-  const darkText = mixColors(darkest, BLACK, 0.76);
+  const darkText = createDarkShade(darkest);
   const lightText = mixColors(darkest, WHITE, 0.95);
   const isDarkText =
     getLowestContrast(darkText, colorRange) >= getLowestContrast(lightText, colorRange);

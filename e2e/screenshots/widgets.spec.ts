@@ -76,7 +76,7 @@ test("builder colors and preview modes", async ({ page }) => {
   await pressButton(page, "Make it readable");
   await openTab(page, "Surface");
   await pressButton(page, /^Color 2/);
-  await chooseOption(page, "Next hours");
+  await chooseOption(page, "Later");
   await captureScreen(page, "builder-color-picker");
   await chooseOption(page, "Tinted");
   await pressButton(page, "More design actions");

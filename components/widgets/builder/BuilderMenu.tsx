@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import ActionSheet, { type SheetAction } from "@/components/ui/ActionSheet";
 import IconButton from "@/components/ui/IconButton";
 import NameDialog from "@/components/ui/NameDialog";
+import { SPACING } from "@/constants/spacing";
 import { SLOT_LABELS } from "@/constants/widgetLabels";
 import { MAX_PRESET_NAME_LENGTH } from "@/constants/widgetLimits";
 import { useAppStore } from "@/contexts/StoreContext";
@@ -63,11 +65,14 @@ export default function BuilderMenu({ slotId, drafts }: Props): ReactElement {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="More design actions"
-        onPress={() => setIsMenuOpen(true)}
-      />
+      <View style={styles.button}>
+        {" "}
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="More design actions"
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </View>
       {isMenuOpen && (
         <ActionSheet
           title={`${SLOT_LABELS[slotId]} design`}
@@ -90,3 +95,7 @@ export default function BuilderMenu({ slotId, drafts }: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginRight: -SPACING.sm },
+});

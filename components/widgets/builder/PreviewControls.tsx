@@ -13,7 +13,7 @@ const MODE_LABELS = {
   color: "Full color",
   tinted: "Tinted",
   longest: "Longest",
-  hours: "Next hours",
+  hours: "Later",
 };
 const HOME_OPTIONS = createOptions(["color", "tinted", "longest", "hours"], MODE_LABELS);
 const LOCK_OPTIONS = createOptions(["color", "longest", "hours"], { ...MODE_LABELS, color: "Now" });

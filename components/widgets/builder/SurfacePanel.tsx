@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import AppText from "@/components/ui/AppText";
-import LabeledSection from "@/components/ui/LabeledSection";
 import SegmentedControl from "@/components/ui/SegmentedControl";
 import SliderField from "@/components/ui/SliderField";
 import { GRADIENT_TYPE_LABELS, SURFACE_LABELS } from "@/constants/widgetLabels";
@@ -40,7 +40,7 @@ export default function SurfacePanel({ config, onChange }: PanelProps): ReactEle
         <SurfaceColorEditor design={config} onChange={onChange} />
       )}
       {hasGradient && (
-        <LabeledSection label="Gradient">
+        <View>
           <SegmentedControl
             label="Gradient type"
             options={GRADIENT_OPTIONS}
@@ -58,7 +58,7 @@ export default function SurfacePanel({ config, onChange }: PanelProps): ReactEle
               onChange={(angle) => onChange({ gradientAngle: Math.round(angle) })}
             />
           )}
-        </LabeledSection>
+        </View>
       )}
     </>
   );

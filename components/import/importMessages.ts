@@ -6,7 +6,7 @@ import type { ImportFailure } from "@/domain/import/importSource";
 import { formatCount, formatNumber } from "@/utils/text";
 
 const FAILURE_MESSAGES = {
-  empty: "There’s no text to import in that. Each affirmation needs a line of its own.",
+  empty: "No affirmations were found. Put each on its own line, or in a column named “Text”.",
   tooLarge: `That’s more than ${MAX_IMPORT_MEGABYTES} MB of text. Split it into smaller parts and import them one at a time.`,
   unsupportedType:
     "Choose a .txt, .md, .csv or .tsv file. From any other document, copy the text and paste it here.",

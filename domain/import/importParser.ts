@@ -1,16 +1,17 @@
 import { MAX_IMPORT_ROW_COUNT } from "@/constants/importLimits";
 
 import {
+  countContentLines,
   hasContent,
   type ImportRow,
   type LimitedRows,
   limitRows,
-  normalizeLineBreaks,
-  readContentLines,
+  matchContentLines,
+  normalizeLines,
   sanitizeText,
 } from "./importRows";
 import { isHeadingLine, parseLine, removeEnclosingQuotes } from "./lineSyntax";
-import { readRecords } from "./tableRecords";
+import { MAX_COLUMN_COUNT, readRecords } from "./tableRecords";
 import {
   detectDelimiter,
   findColumns,
@@ -52,16 +53,9 @@ function readRow(record: readonly string[], columns: TableColumns, delimiter: st
   };
 }
 
-function countContentLines(text: string): number {
-  const lines = readContentLines(text);
-  let lineCount = 0;
-  while (!lines.next().done) lineCount += 1;
-  return lineCount;
-}
-
 /** Reads a comma, semicolon or tab separated table with a text and an optional category column. */
 export function parseImportTable(text: string): ParsedImport {
-  const tableText = normalizeLineBreaks(text)
+  const tableText = normalizeLines(text)
     .replace(/^\uFEFF+/, "")
     .replace(DELIMITER_DIRECTIVE, "");
   const delimiter = detectDelimiter(tableText);
@@ -71,7 +65,7 @@ export function parseImportTable(text: string): ParsedImport {
   const rows = records
     .slice(columns.firstDataIndex)
     .map((record) => readRow(record, columns, delimiter))
-    .filter((row) => hasContent(row.text));
+    .filter((row) => hasContent(row.text) && !isHeadingLine(row.text));
   const headerCount = Math.min(columns.firstDataIndex, 1);
   const surplusRowCount = Math.max(0, rows.length - MAX_IMPORT_ROW_COUNT);
   return {
@@ -85,17 +79,20 @@ export function parseImportTable(text: string): ParsedImport {
 
 /** Reads one affirmation per line. Cells pasted with their header row are read as a table. */
 export function parseImportLines(text: string): ParsedImport {
-  const normalizedText = normalizeLineBreaks(text);
-  const [firstLine = ""] = readContentLines(normalizedText);
-  if (findHeaderIndex([firstLine.split("\t")]) === 0) return parseImportTable(text);
+  const normalizedText = normalizeLines(text);
+  const [firstMatch] = matchContentLines(normalizedText);
+  const firstCells = firstMatch?.[0].split("\t", MAX_COLUMN_COUNT) ?? [];
+  if (findHeaderIndex([firstCells]) === 0) return parseImportTable(text);
 
   const rows: ImportRow[] = [];
   let droppedLineCount = 0;
   let skippedLineCount = 0;
-  for (const line of readContentLines(normalizedText)) {
+  for (const { 0: line, index: offset } of matchContentLines(normalizedText)) {
     if (rows.length === MAX_IMPORT_ROW_COUNT) {
-      droppedLineCount += 1;
-    } else if (isHeadingLine(line)) {
+      droppedLineCount = countContentLines(normalizedText.slice(offset));
+      break;
+    }
+    if (isHeadingLine(line)) {
       skippedLineCount += 1;
     } else {
       const row = parseLine(line);

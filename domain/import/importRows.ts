@@ -25,19 +25,25 @@ export function hasContent(text: string): boolean {
   return CONTENT_PATTERN.test(text);
 }
 
-export function normalizeLineBreaks(text: string): string {
-  return text.replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, "\n");
+/** Makes every line break "\n", and empties the lines of a Markdown code fence. */
+export function normalizeLines(text: string): string {
+  return text.replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, "\n").replace(/^```\w* *$/gm, "");
 }
 
 export function sanitizeText(text: string): string {
   return text.replace(INVALID_CHARACTERS, "$1").trim();
 }
 
-/** Yields the lines of `text` that have content, one at a time. Line breaks must be "\n". */
-export function* readContentLines(text: string): Generator<string> {
-  for (const [line] of text.matchAll(/[^\n]+/g)) {
-    if (hasContent(line)) yield line;
-  }
+/** Matches each line that has content. Line breaks must be "\n". */
+export function matchContentLines(text: string): Iterable<RegExpExecArray> {
+  return text.matchAll(new RegExp(`^.*?${CONTENT_PATTERN.source}.*`, "gm"));
+}
+
+export function countContentLines(text: string): number {
+  const pattern = new RegExp(`${CONTENT_PATTERN.source}.*`, "g");
+  let lineCount = 0;
+  while (pattern.test(text)) lineCount += 1;
+  return lineCount;
 }
 
 /** Returns the whole graphemes of `text` within both `maxLength` and `MAX_AFFIRMATION_BYTES`. */

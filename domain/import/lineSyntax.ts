@@ -20,8 +20,9 @@ const LIST_PREFIX_PATTERN = new RegExp(
 const QUOTE_PAIRS = ['""', "“”", "''", "‘’", "«»", "»«", "„“", "„”", "””", "「」", "『』"];
 const APOSTROPHE_PATTERN = /(\p{L})['’](?=\p{L})/gu;
 
+/** Matches a Markdown heading or a comment. */
 export function isHeadingLine(line: string): boolean {
-  return /^\s*#{1,6}[ \t]/.test(line);
+  return /^\s*#{1,6} /.test(line);
 }
 
 /** Removes a pair of quotes only if the first one stays open to the end, unlike `"A" and "B"`. */

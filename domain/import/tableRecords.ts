@@ -2,6 +2,10 @@ import Papa from "papaparse";
 
 import { hasContent } from "./importRows";
 
+/** These bound the work on a spreadsheet export that is padded with empty cells. */
+export const MAX_COLUMN_COUNT = 100;
+const MAX_EMPTY_RECORD_COUNT = 20_000;
+
 export interface TableRecords {
   /** The cells of each record that has content, untrimmed. */
   records: string[][];
@@ -14,17 +18,21 @@ export interface TableRecords {
 /** Reads up to `maxRecordCount` records of `text`, whose line breaks must be "\n". */
 export function readRecords(text: string, delimiter: string, maxRecordCount: number): TableRecords {
   const table: TableRecords = { records: [], endOffset: 0, hasQuoteError: false };
+  let emptyRecordCount = 0;
   Papa.parse<string[]>(text, {
     delimiter,
     newline: "\n",
     // Fast mode splits the whole text before the first step.
     fastMode: false,
-    step({ data: cells, errors, meta }, parser) {
+    step({ data, errors, meta }, parser) {
       table.hasQuoteError = errors.length > 0;
       if (table.hasQuoteError) return parser.abort();
       table.endOffset = meta.cursor;
+      const cells = data.slice(0, MAX_COLUMN_COUNT);
       if (cells.some(hasContent)) table.records.push(cells);
-      if (table.records.length === maxRecordCount) parser.abort();
+      else emptyRecordCount += 1;
+      const isFull = table.records.length === maxRecordCount;
+      if (isFull || emptyRecordCount === MAX_EMPTY_RECORD_COUNT) parser.abort();
     },
   });
   return table;

@@ -19,6 +19,7 @@ const NUMERIC_CELL = /^[\d\s.,:/+-]*$/;
 export interface TableColumns {
   /** The index of the first record after the title rows and the header. */
   firstDataIndex: number;
+  /** -1 when the table has no text column. */
   textIndex: number;
   /** -1 when the table has no category column. */
   categoryIndex: number;
@@ -28,7 +29,12 @@ export interface TableColumns {
 
 function findLabelIndex(cells: readonly string[], labelPattern: RegExp): number {
   return cells.findIndex((cell) =>
-    labelPattern.test(cell.toLowerCase().replace(/[\s_":*-]+/g, " ").trim()),
+    labelPattern.test(
+      cell
+        .toLowerCase()
+        .replace(/[\s_":*-]+/g, " ")
+        .trim(),
+    ),
   );
 }
 
@@ -82,6 +88,9 @@ function findTextualColumns(records: readonly string[][]): number[] {
 }
 
 function inferColumns(records: readonly string[][]): TableColumns {
+  if (!records.some(hasSeveralCells) && findLabelIndex(records[0] ?? [], /^category$/) >= 0) {
+    return { firstDataIndex: 1, textIndex: -1, categoryIndex: -1, headerLength: 1 };
+  }
   const labelIndex = records
     .slice(0, MAX_HEADER_RECORD_COUNT)
     .findIndex(
@@ -105,5 +114,5 @@ export function findColumns(records: readonly string[][]): TableColumns {
     labeledIndex >= 0
       ? labeledIndex
       : findTextualColumns(records.slice(firstDataIndex)).find((index) => index !== categoryIndex);
-  return { firstDataIndex, textIndex: textIndex ?? 0, categoryIndex, headerLength: header.length };
+  return { firstDataIndex, textIndex: textIndex ?? -1, categoryIndex, headerLength: header.length };
 }

@@ -47,6 +47,7 @@ describe("parseImportLines", () => {
       "1.5 miles count\n-5 degrees is fine\n#1 is me\n*Really* rest\n2027. My year",
       ["1.5 miles count", "-5 degrees is fine", "#1 is me", "*Really* rest", "2027. My year"],
     ],
+    ["skips a code fence", "```text\nI rest\n```", ["I rest"]],
     ["drops lines without content", "---\n•\n- [ ]\n\u200B\nI rest", ["I rest"]],
     ["removes enclosing quotes", "“I am enough”", ["I am enough"]],
     [
@@ -110,6 +111,9 @@ describe("parseImportTable", () => {
     ["reads tabs", "I breathe, I rest\tCalm", [["I breathe, I rest", "Calm"]]],
     ["keeps a line break in a quoted cell", '"I pause\r\nI go",Work', [["I pause\nI go", "Work"]]],
     ["strips a BOM before a quoted header", '\uFEFF"Text"\r\n"I rest"', ["I rest"]],
+    ["skips a code fence", "```csv\nI rest,Sleep\n```", [["I rest", "Sleep"]]],
+    ["skips comment rows", "# Exported: 2027-01-11\nI rest,Sleep", [["I rest", "Sleep"]]],
+    ["reads no row from a category column alone", "Category\nSleep\nWork", []],
     ["skips Excel's delimiter line", "sep=;\nI rest;Sleep", [["I rest", "Sleep"]]],
     [
       "ignores columns that the header does not name as text or category",

@@ -10,12 +10,14 @@ const BUNDLE_DIRECTORY = "dist/_expo/static/js";
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 const FONT_PACKAGE_PREFIX = "@expo-google-fonts/";
 
-/** The copyright holders of the MIT packages that are published without a license file. */
-const COPYRIGHT_HOLDERS: [namePrefix: string, holder: string][] = [
-  ["@react-native/", "Meta Platforms, Inc. and affiliates."],
-  ["metro-runtime", "Meta Platforms, Inc. and affiliates."],
-  ["@react-native-community/slider", "react-native-community"],
-];
+/** Packages that are published with neither a license file nor an author. */
+const META_PACKAGE_PATTERN = /^(@react-native\/|metro-runtime$)/;
+
+interface PackageManifest {
+  name: string;
+  license: string;
+  author?: string | { name: string };
+}
 
 interface Credit {
   name: string;
@@ -42,12 +44,19 @@ function getBundledPackageDirectories(): string[] {
   return [...new Set(directories)].map((directory) => path.join(".", directory));
 }
 
+function getCopyrightHolder({ name, author }: PackageManifest): string | undefined {
+  if (META_PACKAGE_PATTERN.test(name)) return "Meta Platforms, Inc. and affiliates.";
+  // A string author has the form "Name <email> (url)".
+  return typeof author === "string" ? author.replace(/\s*[<(].*/, "") : author?.name;
+}
+
 function readLibraryCredit(directory: string): Credit {
-  const { name, license } = readJson<Omit<Credit, "text">>(path.join(directory, "package.json"));
+  const manifest = readJson<PackageManifest>(path.join(directory, "package.json"));
+  const { name, license } = manifest;
   const fileName = readdirSync(directory).find((entry) => /^licen[cs]e(\.\w+)?$/i.test(entry));
   if (fileName)
     return { name, license, text: readFileSync(path.join(directory, fileName), "utf8") };
-  const holder = COPYRIGHT_HOLDERS.find(([namePrefix]) => name.startsWith(namePrefix))?.[1];
+  const holder = getCopyrightHolder(manifest);
   assert(holder && license === "MIT", `Expected a license file or a copyright holder for ${name}`);
   return { name, license, text: createMitText(holder) };
 }

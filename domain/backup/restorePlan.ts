@@ -1,9 +1,10 @@
 import { type AppData, getReferencedPhotoNames } from "@/domain/appData";
 import { exceedsBoardSizeLimit } from "@/domain/boards/visionBoard";
+import type { Preferences } from "@/domain/preferences/preferences";
 
 import { getPhotoNames } from "./backupContents";
-import type { BackupSections } from "./backupFormat";
-import { isAllWritingBackedUp } from "./backupReminder";
+import type { BackupSections, UserData } from "./backupFormat";
+import { getOldestUnprotectedTime } from "./backupReminder";
 import { renamePhotos } from "./references";
 import { mergeBackup, replaceWithBackup, type RestoredData } from "./restoredData";
 
@@ -26,6 +27,22 @@ interface RestoreOptions {
   storedPhotoNames: ReadonlySet<string>;
 }
 
+/** Advances `backedUpUntil` unless the restore keeps local writing that is in no backup. */
+function getRestoredPreferences(
+  localData: AppData,
+  restoredData: UserData,
+  now: Date,
+): Preferences {
+  const { preferences } = localData;
+  const localWriting = new Set([...localData.journalEntries, ...localData.journalDrafts]);
+  const keptWriting = [...restoredData.journalEntries, ...restoredData.journalDrafts].filter(
+    (record) => localWriting.has(record),
+  );
+  const isBackedUp = getOldestUnprotectedTime(keptWriting, preferences) === Infinity;
+  const backedUpUntil = isBackedUp ? now.toISOString() : preferences.backedUpUntil;
+  return { ...preferences, hasCompletedOnboarding: true, backedUpUntil };
+}
+
 /** Returns the data that restoring `backup` stores. Throws if a board could not be loaded again. */
 export function planRestore(
   localData: AppData,
@@ -44,14 +61,6 @@ export function planRestore(
     throw new RangeError("A board exceeds MAX_BOARD_BYTES after its photos were renamed");
   }
 
-  const replacesJournal = mode === "replace" && backup.journalEntries !== undefined;
-  const isBackedUp = replacesJournal || isAllWritingBackedUp(localData);
-  const preferences = {
-    ...localData.preferences,
-    hasCompletedOnboarding: true,
-    backedUpUntil: isBackedUp ? now.toISOString() : localData.preferences.backedUpUntil,
-  };
-
   const resultNames = getReferencedPhotoNames(data);
   const restoredNames = [...getPhotoNames(incoming)].filter((name) => resultNames.has(name));
   const presentNames = restoredNames.filter((name) => storedPhotoNames.has(name));
@@ -62,5 +71,5 @@ export function planRestore(
     addedPhotoCount: presentNames.filter((name) => !previousNames.has(name)).length,
     missingPhotoCount: restoredNames.length - presentNames.length,
   };
-  return { data: { ...data, preferences }, summary };
+  return { data: { ...data, preferences: getRestoredPreferences(localData, data, now) }, summary };
 }

@@ -37,7 +37,7 @@ export default function RestoreScreen({
     <PageLayout
       // Each step starts scrolled to its top.
       key={step.name}
-      header={<BackHeader title="Restore from backup" />}
+      header={<BackHeader title="Restore" />}
       isGrouped={hasPanels}
       isScrollable={hasPanels}
     >

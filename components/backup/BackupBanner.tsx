@@ -1,49 +1,75 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
 
-import Scenery from "@/components/card/Scenery";
 import AppText from "@/components/ui/AppText";
-import type { SceneryId } from "@/constants/cardAppearance";
+import GradientFill from "@/components/ui/GradientFill";
+import { LANDSCAPE_HEIGHT, LANDSCAPE_WIDTH, type SceneryId } from "@/constants/cardAppearance";
 import { RADII, SPACING } from "@/constants/spacing";
 import { useTheme } from "@/contexts/ThemeContext";
 import { getHeaderTextColor, getSceneryDrawing } from "@/domain/card/cardBackground";
 
-/** The height below the text in which the landscape shows. */
-const LANDSCAPE_CLEARANCE = 72;
+const BAND_HEIGHT = 68;
+const ORB_DIAMETER = 52;
 
 type Props = { sceneryId: SceneryId; overline?: string; title: string; detail: string };
 
+/** Text on a card scenery's sky. The landscape is flattened into a band that stays below the text. */
 export default function BackupBanner({ sceneryId, overline, title, detail }: Props): ReactElement {
   const { isDark } = useTheme();
-  const drawing = getSceneryDrawing(sceneryId, isDark);
+  const { skyColors, orb, layers } = getSceneryDrawing(sceneryId, isDark);
   const color = getHeaderTextColor(sceneryId, isDark);
+  const orbLeft = `${(orb.x / LANDSCAPE_WIDTH) * 100}%` as const;
   return (
-    <View style={[styles.banner, { backgroundColor: drawing.skyColors[0] }]}>
-      <View style={styles.scenery}>
-        <Scenery drawing={drawing} />
-      </View>
-      {overline ? (
-        <AppText variant="overline" style={{ color }}>
-          {overline}
+    <View style={styles.banner}>
+      <View style={styles.text}>
+        <GradientFill colors={skyColors.slice(0, 2)} />
+        {overline ? (
+          <AppText variant="overline" maxFontSizeMultiplier={1.5} style={{ color }}>
+            {overline}
+          </AppText>
+        ) : null}
+        <AppText role="heading" variant="heading" style={{ color }}>
+          {title}
         </AppText>
-      ) : null}
-      <AppText role="heading" variant="heading" style={{ color }}>
-        {title}
-      </AppText>
-      <AppText variant="detail" style={{ color }}>
-        {detail}
-      </AppText>
+        <AppText variant="detail" style={{ color }}>
+          {detail}
+        </AppText>
+      </View>
+      <View aria-hidden style={styles.band}>
+        <GradientFill colors={[...skyColors.slice(1), skyColors[2]]} />
+        <View style={[styles.orb, { left: orbLeft, backgroundColor: orb.color }]} />
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${LANDSCAPE_WIDTH} ${LANDSCAPE_HEIGHT}`}
+          preserveAspectRatio="none"
+          style={StyleSheet.absoluteFill}
+        >
+          {layers.map((layer) => (
+            <Path
+              key={layer.ridge}
+              d={`${layer.ridge}V${LANDSCAPE_HEIGHT}H0Z`}
+              fill={layer.color}
+            />
+          ))}
+        </Svg>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    gap: SPACING.xs,
-    overflow: "hidden",
-    padding: SPACING.screen,
-    paddingBottom: SPACING.screen + LANDSCAPE_CLEARANCE,
-    borderRadius: RADII.group,
+  banner: { overflow: "hidden", borderRadius: RADII.group },
+  text: { gap: SPACING.xs, padding: SPACING.screen, paddingBottom: SPACING.xs },
+  // The overlap hides a seam between the two gradients at fractional pixel densities.
+  band: { height: BAND_HEIGHT, marginTop: -1 },
+  orb: {
+    position: "absolute",
+    top: SPACING.sm,
+    width: ORB_DIAMETER,
+    height: ORB_DIAMETER,
+    marginLeft: -ORB_DIAMETER / 2,
+    borderRadius: RADII.pill,
   },
-  scenery: { position: "absolute", inset: 0, bottom: -120 },
 });

@@ -25,16 +25,14 @@ type Props = { result: ExportResult };
 export default function ExportNotice({ result }: Props): ReactElement | null {
   if (result.status === "cancelled") return null;
   if (!("file" in result)) return <Notice tone="error" {...FAILURES[result.status]} />;
-  const file = `${result.file.fileName} (${formatFileSize(result.file.byteCount)})`;
+  const file = `${result.file.fileName} · ${formatFileSize(result.file.byteCount)}`;
   if (result.status === "saved") {
-    return (
-      <Notice tone="success" title="Backup saved" message={`${file} is in the folder you chose.`} />
-    );
+    return <Notice tone="success" title="Backup saved" message={file} />;
   }
   return (
     <Notice
       title="Backup file created"
-      message={`Mornleaf can’t see where a shared file goes. Check that ${file} arrived.`}
+      message={`Mornleaf can’t see where a shared file goes. Check that it arrived.\n${file}`}
     />
   );
 }

@@ -27,8 +27,7 @@ export default function ExportPanel(): ReactElement {
   return (
     <View style={[styles.panel, { backgroundColor: colors.raisedBackground }]}>
       <AppText variant="detail" color="secondaryText">
-        One file holds your affirmations, journal, boards, photos, styles, widgets and program
-        progress.
+        One file holds everything you made here, photos included.
       </AppText>
       {result && <ExportNotice result={result} />}
       {progress === null ? (

@@ -16,7 +16,7 @@ import { useDateFormatter } from "@/hooks/useDateFormatter";
 import { formatNumber } from "@/utils/text";
 
 import BackupBanner from "./BackupBanner";
-import { describeReplacement, formatCollectionCounts, formatContents } from "./backupMessages";
+import { describeReplacement, formatCollectionCounts } from "./backupMessages";
 import { CONTENT_ROWS } from "./contentRows";
 
 const DATE_OPTIONS: Intl.DateTimeFormatOptions = { year: "numeric", month: "long", day: "numeric" };
@@ -42,7 +42,8 @@ export default function RestorePreview({
   const isOnboarding = useAppStore((state) => !state.preferences.hasCompletedOnboarding);
   const replacedCounts = useAppStore(useShallow((state) => countReplacedContents(state, backup)));
   const counts = countBackupContents(backup);
-  const isFreshInstall = isOnboarding && formatContents(replacedCounts) === null;
+  const isFreshInstall =
+    isOnboarding && Object.values(replacedCounts).every((count) => count === 0);
 
   async function confirmReplace(): Promise<void> {
     const isConfirmed = await requestConfirmation({

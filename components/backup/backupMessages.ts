@@ -4,6 +4,7 @@ import type { MergeTally } from "@/domain/backup/mergeTally";
 import { formatCount, formatNumber } from "@/utils/text";
 
 const KILOBYTE = 1024;
+const NO_BREAK_SPACE = "\u00A0";
 
 const CONTENT_NOUNS: Record<keyof ContentCounts, [singular: string, plural: string]> = {
   affirmations: ["affirmation", "affirmations"],
@@ -21,48 +22,32 @@ function formatContent(counts: ContentCounts, name: keyof ContentCounts): string
   return formatCount(counts[name], ...CONTENT_NOUNS[name]);
 }
 
-/** Returns, for example, "42 affirmations, 5 categories". */
+/** Returns, for example, "42 affirmations, 5 categories", which wraps after its comma. */
 export function formatCollectionCounts(counts: ContentCounts): string {
-  return `${formatContent(counts, "affirmations")}, ${formatContent(counts, "categories")}`;
+  const categories = formatContent(counts, "categories").replace(" ", NO_BREAK_SPACE);
+  return `${formatContent(counts, "affirmations")}, ${categories}`;
 }
 
-/** Returns, for example, "a, b and c". Null if `parts` is empty. */
-function joinParts(parts: readonly string[]): string | null {
-  const lastPart = parts.at(-1) ?? null;
-  return parts.length > 1 ? `${parts.slice(0, -1).join(", ")} and ${lastPart}` : lastPart;
-}
-
-/** Lists the counts above zero, as in "3 affirmations, 1 draft and 2 photos". Null if none is. */
-export function formatContents(counts: ContentCounts): string | null {
-  const names = Object.keys(CONTENT_NOUNS) as (keyof ContentCounts)[];
-  return joinParts(
-    names.filter((name) => counts[name] > 0).map((name) => formatContent(counts, name)),
-  );
-}
-
-/** Says what Replace removes, given the local `counts` in the sections that `backup` has. */
+/** Lists what Replace removes, given the local `counts` in the sections that `backup` has. */
 export function describeReplacement(counts: ContentCounts, backup: Backup): string {
-  const contents = formatContents(counts);
-  const settingNames = [
-    backup.cardStyle && "card style",
-    backup.cloudSettings && "cloud settings",
-    backup.widgetConfigs && "widgets",
-    backup.widgetPresets && "saved presets",
-    backup.programProgress && "program progress",
-  ];
-  const settings = joinParts(settingNames.filter((name) => name !== undefined));
-  const sentences = [
-    contents && `This removes the ${contents} you have now, and puts the backup in their place.`,
-    settings && `Your ${settings} will come from the backup.`,
-    "This can’t be undone.",
-  ];
-  return sentences.filter(Boolean).join(" ");
+  const contentNames = Object.keys(CONTENT_NOUNS) as (keyof ContentCounts)[];
+  const items = [
+    ...contentNames.map((name) => counts[name] > 0 && formatContent(counts, name)),
+    backup.cardStyle && "Your card style",
+    backup.cloudSettings && "Your cloud settings",
+    backup.widgetConfigs && "Your widget choices",
+    backup.widgetPresets && "Your saved presets",
+    backup.programProgress && "Your program progress",
+  ].filter(Boolean);
+  if (items.length === 0) return "Your collection is empty, so nothing will be removed.";
+  const lines = items.map((item) => `•  ${item}`);
+  return ["This can’t be undone. It removes:", ...lines].join("\n");
 }
 
 export function formatFileSize(byteCount: number): string {
   const kilobytes = Math.ceil(byteCount / KILOBYTE);
-  if (kilobytes < KILOBYTE) return `${formatNumber(kilobytes)} KB`;
-  return `${formatNumber(Math.round((kilobytes / KILOBYTE) * 10) / 10)} MB`;
+  if (kilobytes < KILOBYTE) return `${formatNumber(kilobytes)}${NO_BREAK_SPACE}KB`;
+  return `${formatNumber(Math.round((kilobytes / KILOBYTE) * 10) / 10)}${NO_BREAK_SPACE}MB`;
 }
 
 export function formatTally({ addedCount, updatedCount, skippedCount }: MergeTally): string {

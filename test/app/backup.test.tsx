@@ -120,7 +120,9 @@ describe("restore", () => {
   it("says what Replace removes, and writes nothing when that is cancelled", async () => {
     const services = await renderPreview();
     await pressButton("Replace");
-    expect(screen.getByText(/removes the 1 affirmation and 1 journal entry/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/removes: • 1 affirmation • 1 journal entry • Your card style/),
+    ).toBeOnTheScreen();
     await pressButton("Cancel");
     expect(services.keyValueStorage.writtenKeys).toEqual([]);
   });

@@ -46,7 +46,7 @@ export const WALLPAPER_COLORS = {
 };
 
 /** How a tinted Home Screen draws a widget: its own dark panel, and the content in one color. */
-export const TINTED_PREVIEW_COLORS = { surface: "#22343A", content: "#DDF1EE" };
+export const TINTED_PREVIEW_COLORS = { surface: "#36505A", content: "#DDF1EE" };
 
 /** Its first part outlines a bare widget on a background of the same color. */
 export const WIDGET_SHADOW =

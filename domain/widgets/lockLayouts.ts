@@ -71,7 +71,7 @@ function arrangeRectangle(lockStyle: LockStyle, glyphPath: string | null): Arran
   const padding = backdrop.length > 0 ? { top: 5, right: 9, bottom: 5, left: 9 } : 2;
   const content = insetBox(RECTANGLE_BOUNDS, padding);
   const glyphSize = lockStyle === "emblem" ? 32 : 20;
-  const isCentered = glyphPath === null && lockStyle !== "plain" && lockStyle !== "bold";
+  const isCentered = glyphPath === null && lockStyle !== "bold";
   return {
     textBox: insetBox(content, { left: glyphPath === null ? 0 : glyphSize + 8 }),
     alignment: isCentered ? "center" : "left",

@@ -9,7 +9,7 @@ import { type Collection, resolveSlotSource } from "./slotSource";
 import { compileLockedSlot, compileWidget } from "./specCompiler";
 import { getEffectiveConfig, type WidgetConfig } from "./widgetConfig";
 import { fitPlaceholder } from "./widgetDrawing";
-import { getAvailableSlotIds, type WidgetSlotId } from "./widgetSlots";
+import { getAvailableSlotIds, SMALL_LOCK_SLOT_IDS, type WidgetSlotId } from "./widgetSlots";
 import {
   EMPTY_WIDGET_MESSAGE,
   type PoolEntry,
@@ -86,15 +86,31 @@ function buildLockedSlot(id: WidgetSlotId): SlotSnapshot {
   };
 }
 
-function buildSlot(config: WidgetConfig, context: BuildContext): SlotSnapshot {
+/** Prefers the texts that fit and that no slot pins, then all that fit, then the whole source. */
+function selectSlotPool(
+  config: WidgetConfig,
+  fitter: AffirmationFitter,
+  pinnedIds: ReadonlySet<string>,
+  { collection, firstHourIndex }: BuildContext,
+): FittedAffirmation[] {
+  const { affirmations } = resolveSlotSource(config, collection);
+  // Skipping a text that another slot pins would show the text after it for two hours in a row.
+  const isUnpinned = (affirmation: Affirmation): boolean =>
+    !pinnedIds.has(affirmation.id) && fitter.canFit(affirmation);
+  const unpinnedPool = selectPool(affirmations, isUnpinned, fitter, firstHourIndex);
+  if (unpinnedPool.length >= SMALL_LOCK_SLOT_IDS.length) return unpinnedPool;
+  const fittingPool = selectPool(affirmations, fitter.canFit, fitter, firstHourIndex);
+  if (fittingPool.length > 0) return fittingPool;
+  return selectPool(affirmations, () => true, fitter, firstHourIndex);
+}
+
+function buildSlot(
+  config: WidgetConfig,
+  pinnedIds: ReadonlySet<string>,
+  context: BuildContext,
+): SlotSnapshot {
   const { spec, textArea } = compileWidget(config, config.kind);
-  const fitter = getAffirmationFitter(textArea);
-  const { affirmations } = resolveSlotSource(config, context.collection);
-  const fittingPool = selectPool(affirmations, fitter.canFit, fitter, context.firstHourIndex);
-  const pool =
-    fittingPool.length > 0
-      ? fittingPool
-      : selectPool(affirmations, () => true, fitter, context.firstHourIndex);
+  const pool = selectSlotPool(config, getAffirmationFitter(textArea), pinnedIds, context);
   return {
     id: config.id,
     kind: config.kind,
@@ -115,9 +131,15 @@ export function buildWidgetSnapshot(input: SnapshotInput): WidgetSnapshot {
   };
 
   function buildSlots(isPremium: boolean): SlotSnapshot[] {
-    const slots = getAvailableSlotIds(input.supportsLockScreen).map((slotId, slotIndex) => {
-      const config = getEffectiveConfig(input.widgetConfigs, slotId, isPremium);
-      return { slot: config ? buildSlot(config, context) : buildLockedSlot(slotId), slotIndex };
+    const slotIds = getAvailableSlotIds(input.supportsLockScreen);
+    const configs = slotIds.map((id) => getEffectiveConfig(input.widgetConfigs, id, isPremium));
+    const pinnedIds = new Set(configs.flatMap((config) => config?.affirmationId ?? []));
+    const slots = slotIds.map((slotId, slotIndex) => {
+      const config = configs[slotIndex];
+      return {
+        slot: config ? buildSlot(config, pinnedIds, context) : buildLockedSlot(slotId),
+        slotIndex,
+      };
     });
     // A pinned slot has one entry, so this puts pinned slots first and then the smallest pool.
     return slots

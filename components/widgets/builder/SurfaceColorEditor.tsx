@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import AppText from "@/components/ui/AppText";
@@ -13,23 +13,33 @@ import { useTheme } from "@/contexts/ThemeContext";
 import { appendColor, removeColor, replaceColor } from "@/domain/widgets/designChanges";
 import type { WidgetDesign } from "@/domain/widgets/widgetDesign";
 
-type Props = { design: WidgetDesign; onChange: (changes: Partial<WidgetDesign>) => void };
+type Props = {
+  design: WidgetDesign;
+  /** The color whose picker is open, or null. */
+  editedIndex: number | null;
+  onEdit: (colorIndex: number | null) => void;
+  onChange: (changes: Partial<WidgetDesign>) => void;
+};
 
 /** One well for each color of the surface. A press on a well opens the picker under it. */
-export default function SurfaceColorEditor({ design, onChange }: Props): ReactElement {
+export default function SurfaceColorEditor({
+  design,
+  editedIndex,
+  onEdit,
+  onChange,
+}: Props): ReactElement {
   const { colors: themeColors } = useTheme();
-  const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const isSolid = design.surface === "solid";
   const colors = isSolid ? design.colors.slice(0, 1) : design.colors;
   const editedColor = editedIndex === null ? undefined : colors[editedIndex];
 
   function addColor(): void {
-    setEditedIndex(colors.length);
+    onEdit(colors.length);
     onChange(appendColor(design));
   }
 
   function deleteColor(colorIndex: number): void {
-    setEditedIndex(null);
+    onEdit(null);
     onChange(removeColor(design, colorIndex));
   }
 
@@ -41,7 +51,7 @@ export default function SurfaceColorEditor({ design, onChange }: Props): ReactEl
             key={index}
             label={`Color ${index + 1}, ${color}`}
             aria-expanded={index === editedIndex}
-            onPress={() => setEditedIndex(index === editedIndex ? null : index)}
+            onPress={() => onEdit(index === editedIndex ? null : index)}
             style={[
               styles.well,
               { backgroundColor: themeColors.controlBackground },
@@ -67,14 +77,17 @@ export default function SurfaceColorEditor({ design, onChange }: Props): ReactEl
             color={editedColor}
             onChange={(color) => onChange(replaceColor(design, editedIndex, color))}
           />
-          {colors.length > 1 && (
-            <Button
-              label="Remove this color"
-              variant="quiet"
-              isCompact
-              onPress={() => deleteColor(editedIndex)}
-            />
-          )}
+          <View style={styles.actions}>
+            {colors.length > 1 && (
+              <Button
+                label="Remove color"
+                variant="quiet"
+                isCompact
+                onPress={() => deleteColor(editedIndex)}
+              />
+            )}
+            <Button label="Done" variant="tinted" isCompact onPress={() => onEdit(null)} />
+          </View>
         </>
       )}
     </LabeledSection>
@@ -94,5 +107,6 @@ const styles = StyleSheet.create({
     borderColor: "transparent",
     borderRadius: RADII.control,
   },
+  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: SPACING.md },
   dot: { width: 22, height: 22, borderWidth: StyleSheet.hairlineWidth, borderRadius: RADII.pill },
 });

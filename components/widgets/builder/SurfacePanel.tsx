@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import AppText from "@/components/ui/AppText";
@@ -19,6 +19,17 @@ const GRADIENT_OPTIONS = createOptions(GRADIENT_TYPES, GRADIENT_TYPE_LABELS);
 export default function SurfacePanel({ config, onChange }: PanelProps): ReactElement {
   const { surface, gradientType, gradientAngle } = config;
   const hasGradient = surface === "gradient" || surface === "glass";
+  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const colorEditor = (
+    <SurfaceColorEditor
+      design={config}
+      editedIndex={editedIndex}
+      onEdit={setEditedIndex}
+      onChange={onChange}
+    />
+  );
+  // The picker takes the whole panel, so that it opens in view on a small screen.
+  if (editedIndex !== null && surface !== "bare") return colorEditor;
   return (
     <>
       <SegmentedControl
@@ -37,7 +48,7 @@ export default function SurfacePanel({ config, onChange }: PanelProps): ReactEle
           Bare follows your phone’s light and dark appearance. Choose a palette to add color.
         </AppText>
       ) : (
-        <SurfaceColorEditor design={config} onChange={onChange} />
+        colorEditor
       )}
       {hasGradient && (
         <View>

@@ -107,13 +107,13 @@ const DRAWINGS: Record<IllustrationName, ReactElement> = {
   ),
   gallery: (
     <>
-      <Rect x={0} y={16} width={WIDTH} height={HEIGHT} rx={10} fill={WHITE} />
-      <Rect x={10} y={26} width={76} height={15} rx={7.5} fill={DARK_INK} opacity={0.09} />
+      <Rect x={5} y={18} width={86} height={93} rx={8} fill={WHITE} />
+      <Rect x={11} y={26} width={74} height={15} rx={7.5} fill={DARK_INK} opacity={0.09} />
       <Text x={18} y={36.5} fill={DARK_INK} fontFamily={FONT_FAMILIES.sansSemibold} fontSize={8.5}>
         Mornleaf
       </Text>
       {drawWidget(30, 50, 36)}
-      <Rect x={18} y={95} width={60} height={11} rx={5.5} fill={DARK_INK} />
+      <Rect x={18} y={93} width={60} height={11} rx={5.5} fill={DARK_INK} />
     </>
   ),
   placedHome: (

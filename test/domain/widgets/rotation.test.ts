@@ -49,6 +49,14 @@ test("a rotating slot skips the text that another slot pins", () => {
   expect(listShownIds(snapshot, "home-small", 10)).not.toContain("affirmation-3");
 });
 
+test("a rotating slot changes every hour although another slot pins one of its texts", () => {
+  const snapshot = createSnapshot({
+    affirmations: createShortAffirmations(10),
+    widgetConfigs: [createWidgetConfig("home-medium", { affirmationId: "affirmation-3" })],
+  });
+  expect(new Set(listShownIds(snapshot, "home-small", 9)).size).toBe(9);
+});
+
 test("the four small slots differ in every hour with only four affirmations", () => {
   const snapshot = createSnapshot({ affirmations: createShortAffirmations(4) });
   fc.assert(

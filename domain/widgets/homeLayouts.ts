@@ -17,7 +17,7 @@ import {
 
 const GLYPH_SIZE = 22;
 const GLYPH_SPACE = GLYPH_SIZE + 5;
-const HILL_HEIGHT = 40;
+const HILL_HEIGHT = 34;
 
 interface Canvas {
   /** The whole widget, or its glass panel. */
@@ -113,10 +113,10 @@ function arrangeMargin(canvas: Canvas): Arrangement {
 }
 
 function arrangeEmblem({ content, isWide, glyphPath }: Canvas): Arrangement {
-  const disc = isWide ? alignSquare(content, 84, 0, 0.5) : alignSquare(content, 46, 0.5, 0);
+  const disc = isWide ? alignSquare(content, 84, 0, 0.5) : alignSquare(content, 42, 0.5, 0);
   const glyphBox = insetBox(disc, disc.width * 0.21);
   return {
-    textBox: insetBox(content, isWide ? { left: disc.width + 18 } : { top: disc.height + 6 }),
+    textBox: insetBox(content, isWide ? { left: disc.width + 18 } : { top: disc.height + 4 }),
     alignment: isWide ? "left" : "center",
     verticalAlignment: "center",
     ornaments: [
@@ -157,8 +157,8 @@ function arrangeHorizon(canvas: Canvas): Arrangement {
     alignment: isWide ? "left" : "center",
     verticalAlignment: "center",
     ornaments: [
-      createHill(hills, radius, [16, -14, 34, 10]),
-      createHill(hills, radius, [22, 40, 2, 24]),
+      createHill(hills, radius, [10, -18, 30, 3]),
+      createHill(hills, radius, [16, 34, -2, 18]),
       ...createGlyphAt(canvas, sky, 1, 0),
     ],
   };

@@ -20,6 +20,7 @@ const MAX_WORD_LENGTH = 24;
 const LETTER_HALF_HEIGHT = 0.4;
 const MAX_SPACE_WIDTH = 0.5;
 
+const CIRCLE_WIDTH_RATIOS = [1, 0.85, 0.7];
 const BALANCING_STEP_COUNT = 5;
 const MAX_FREE_HEIGHT_RATIO = 0.4;
 
@@ -62,8 +63,13 @@ function wrapInArea(words: MeasuredWord[], area: TextArea, fontSize: number): Te
   const maxLineCount = getMaxLineCount(area, fontSize);
   if (!area.textCircle) return wrapToWidths(words, getLineWidths(area, fontSize, maxLineCount));
   for (let lineCount = 1; lineCount <= maxLineCount; lineCount += 1) {
-    const lines = wrapToWidths(words, getLineWidths(area, fontSize, lineCount));
-    if (lines?.length === lineCount) return lines;
+    const lineWidths = getLineWidths(area, fontSize, lineCount);
+    // The widths hold only for exactly `lineCount` lines, so a shorter result is wrapped narrower.
+    for (const widthRatio of CIRCLE_WIDTH_RATIOS) {
+      const lines = wrapToWidths(words, lineWidths, widthRatio);
+      if (!lines) break;
+      if (lines.length === lineCount) return lines;
+    }
   }
   return null;
 }
@@ -79,7 +85,8 @@ function balanceLines(
   for (let step = 0; step < BALANCING_STEP_COUNT && lines.length > 1; step += 1) {
     const widthRatio = (lowRatio + highRatio) / 2;
     const candidate = wrapToWidths(words, lineWidths, widthRatio);
-    if (candidate) [balancedLines, highRatio] = [candidate, widthRatio];
+    if (candidate?.length === lines.length) balancedLines = candidate;
+    if (candidate) highRatio = widthRatio;
     else lowRatio = widthRatio;
   }
   return balancedLines;

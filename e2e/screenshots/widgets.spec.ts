@@ -79,8 +79,9 @@ test("builder colors and preview modes", async ({ page }) => {
   await chooseOption(page, "Later");
   await captureScreen(page, "builder-color-picker");
   await chooseOption(page, "Tinted");
+  await captureScreen(page, "builder-tinted");
   await pressButton(page, "More design actions");
-  await captureScreen(page, "builder-tinted-menu");
+  await captureScreen(page, "builder-menu");
 });
 
 test("lock screen builder", async ({ page }) => {
@@ -92,6 +93,14 @@ test("lock screen builder", async ({ page }) => {
   await pressButton(page, "Back");
   await pressButton(page, "Design Rectangular");
   await captureScreen(page, "builder-lock-rectangular");
+});
+
+test("pinning from the collection", async ({ page }) => {
+  await openWidgets(page);
+  await openTab(page, "Collection");
+  await pressButton(page, "Options for I am calm, and I have time.");
+  await pressButton(page, "Pin to widget");
+  await captureScreen(page, "widgets-pin");
 });
 
 test("widget guide", async ({ page }) => {

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { createWidgetConfig } from "@/domain/widgets/widgetConfig";
 import { createFakeWidgetBridge } from "@/test/fakes/fakeWidgetBridge";
+import { chooseRowAction } from "@/test/helpers/collection";
 import { renderPremiumApp, setOwnedPlan } from "@/test/helpers/premium";
 import { createAffirmations } from "@/test/helpers/records";
 import {
@@ -92,6 +93,28 @@ describe("sources", () => {
     await pressButton(/^Medium source/);
     await pressControl("radio", /^Favorites/);
     await pressButton("Done");
+    expect(screen.getByRole("button", { name: /^Small source: All/ })).toBeOnTheScreen();
+  });
+});
+
+describe("pinning from the collection", () => {
+  async function chooseTarget(name) {
+    await openTab("Collection");
+    await chooseRowAction("I am safe", "Pin to widget");
+    await pressControl("radio", name);
+    await openTab("Widgets");
+  }
+
+  test("pins the affirmation to the chosen slot", async () => {
+    await openWidgets(renderPremiumApp);
+    await chooseTarget(/^Lock Screen · Slot 3/);
+    expect(screen.getByRole("button", { name: "Slot 3 widget: I am safe" })).toBeOnTheScreen();
+  });
+
+  test("unpins it from a slot that already pins it", async () => {
+    const widgetConfigs = [createWidgetConfig("home-small", { affirmationId: "affirmation-1" })];
+    await openWidgets(renderAppWithData, { widgetConfigs });
+    await chooseTarget(/^Home Screen/);
     expect(screen.getByRole("button", { name: /^Small source: All/ })).toBeOnTheScreen();
   });
 });

@@ -3,11 +3,13 @@ import { startOfHour } from "date-fns/startOfHour";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
+import Button from "@/components/ui/Button";
 import { useSlotContents } from "@/components/widgets/useSlotContents";
 import { useSlotSource } from "@/components/widgets/useSlotSource";
 import { SPACING } from "@/constants/spacing";
+import { getReadability } from "@/domain/widgets/readability";
 import { findLongestShown } from "@/domain/widgets/slotSource";
-import { getSavedConfig } from "@/domain/widgets/widgetConfig";
+import { getSavedConfig, type WidgetConfigChanges } from "@/domain/widgets/widgetConfig";
 import { createWidgetDrawing } from "@/domain/widgets/widgetDrawing";
 import { isHomeKind, type WidgetSlotId } from "@/domain/widgets/widgetSlots";
 import { EMPTY_WIDGET_MESSAGE } from "@/domain/widgets/widgetSnapshot";
@@ -65,6 +67,39 @@ export default function BuilderWorkspace({
     accessibilityLabel: affirmation?.text ?? EMPTY_WIDGET_MESSAGE,
   };
 
+  const isStatusPinned = size.height >= MIN_HEIGHT_FOR_PINNED_STATUS;
+
+  function changeConfig(changes: WidgetConfigChanges): void {
+    drafts.changeDrafts([slotId], changes);
+  }
+
+  function renderStageControls(): ReactElement {
+    const isHome = isHomeKind(config.kind);
+    // A status that is not pinned may be scrolled out of view, and this warning must be seen.
+    const readability = isHome && !isStatusPinned ? getReadability(config) : null;
+    if (readability?.status === "unreadable") {
+      return (
+        <Button
+          label="Hard to read. Fix it"
+          icon="warning"
+          variant="raised"
+          isCompact
+          onPress={() => changeConfig({ textColor: readability.correctedColor })}
+        />
+      );
+    }
+    return (
+      <PreviewControls
+        isHome={isHome}
+        mode={mode}
+        hourOffset={hourOffset}
+        date={date}
+        onChangeMode={setMode}
+        onChangeHourOffset={setHourOffset}
+      />
+    );
+  }
+
   const heightRatio = isTyping ? TYPING_PREVIEW_HEIGHT_RATIO : PREVIEW_HEIGHT_RATIO;
   return (
     <>
@@ -77,23 +112,14 @@ export default function BuilderWorkspace({
         showsRectangular={showsRectangular}
         onSelectSlot={onSelectSlot}
       >
-        {!isTyping && (
-          <PreviewControls
-            isHome={isHomeKind(config.kind)}
-            mode={mode}
-            hourOffset={hourOffset}
-            date={date}
-            onChangeMode={setMode}
-            onChangeHourOffset={setHourOffset}
-          />
-        )}
+        {!isTyping && renderStageControls()}
       </PreviewStage>
       <BuilderPanels
         config={config}
         affirmation={affirmation}
         screenWidth={size.width}
-        isStatusPinned={size.height >= MIN_HEIGHT_FOR_PINNED_STATUS}
-        onChange={(changes) => drafts.changeDrafts([slotId], changes)}
+        isStatusPinned={isStatusPinned}
+        onChange={changeConfig}
       />
     </>
   );

@@ -53,6 +53,23 @@ test("the lines are no taller than the text frame", () => {
   );
 });
 
+test("the letters of a small Lock Screen slot stay inside its circle", () => {
+  fc.assert(
+    fc.property(textArbitrary, designArbitrary, (text, design) => {
+      const area = compileTextArea(design, "lock-small");
+      const { lines, fontSize } = toTextBlock(fitWidgetText(normalizeWidgetText(text), area));
+      const centerY = area.textBox.y + area.textBox.height / 2;
+      const cornerDistances = lines.map((line, index) => {
+        const rowY = centerY + (index - (lines.length - 1) / 2) * fontSize * area.lineHeightRatio;
+        const halfWidth = (measureText(line, area.fontFace, area.letterSpacing) * fontSize) / 2;
+        return Math.hypot(halfWidth, Math.abs(rowY - 36) + fontSize * 0.4);
+      });
+      expect(Math.max(...cornerDistances)).toBeLessThanOrEqual(area.textCircle.width / 2 + 0.01);
+    }),
+    { numRuns: 300 },
+  );
+});
+
 test("a text that fits keeps every character", () => {
   fc.assert(
     fc.property(caseArbitrary, ({ text, area }) => {

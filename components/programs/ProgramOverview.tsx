@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import BrandMark from "@/components/icons/BrandMark";
+import GlyphIcon from "@/components/icons/GlyphIcon";
 import AppText from "@/components/ui/AppText";
 import ProgressBar from "@/components/ui/ProgressBar";
 import { RADII, SPACING } from "@/constants/spacing";
@@ -26,7 +26,7 @@ export default function ProgramOverview({ program, status }: Props): ReactElemen
             {formatProgramLength(program)}
           </AppText>
         </View>
-        <BrandMark size={56} color={colors.primaryColor} />
+        <GlyphIcon glyphId={program.glyphId} size={48} />
       </View>
       {status.isStarted ? (
         <View style={[styles.progress, { backgroundColor: colors.raisedBackground }]}>

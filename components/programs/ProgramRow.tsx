@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import BrandMark from "@/components/icons/BrandMark";
+import GlyphIcon from "@/components/icons/GlyphIcon";
 import AppText from "@/components/ui/AppText";
 import Icon from "@/components/ui/Icon";
 import ProgressBar from "@/components/ui/ProgressBar";
@@ -31,7 +31,7 @@ export default function ProgramRow({ program }: Props): ReactElement {
       style={[styles.row, { backgroundColor: colors.raisedBackground }]}
     >
       <View style={[styles.badge, { backgroundColor: tintColor }]}>
-        <BrandMark size={34} color={colors.primaryColor} />
+        <GlyphIcon glyphId={program.glyphId} size={30} />
       </View>
       <View style={styles.text}>
         <AppText variant="bodyStrong">{program.title}</AppText>

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Scenery from "@/components/card/Scenery";
-import BrandMark from "@/components/icons/BrandMark";
+import GlyphIcon from "@/components/icons/GlyphIcon";
 import BackHeader from "@/components/layout/BackHeader";
 import EditorLayout from "@/components/layout/EditorLayout";
 import AppText from "@/components/ui/AppText";
@@ -50,7 +50,7 @@ export default function SessionCompletion({ location, status }: Props): ReactEle
           {nextDay ? (
             <Icon name="checkmark" size={40} />
           ) : (
-            <BrandMark size={52} color={colors.primaryColor} />
+            <GlyphIcon glyphId={program.glyphId} size={44} />
           )}
         </View>
       </View>

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import programData from "@/assets/data/programs.json";
 import { PROGRAM_TINT_NAMES } from "@/constants/programs";
+import { WIDGET_GLYPHS } from "@/constants/widgetGlyphs";
 import { idSchema } from "@/domain/fieldSchemas";
 
 const textSchema = z.string().min(1);
@@ -22,6 +23,7 @@ const programSchema = z.object({
   description: textSchema,
   closingMessage: textSchema,
   tint: z.enum(PROGRAM_TINT_NAMES),
+  glyphId: z.enum(WIDGET_GLYPHS.map(({ id }) => id)),
   minutesPerDay: z.int().positive(),
   isPremium: z.literal(true),
   days: z.array(programDaySchema).min(1),

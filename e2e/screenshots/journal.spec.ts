@@ -74,5 +74,6 @@ test("read error", async ({ page }) => {
   await openApp(page);
   await page.goto("/?storageReads=failJournal");
   await openTab(page, "Journal");
+  await getControl(page, "button", "Retry").waitFor();
   await captureScreen(page, "journal-read-error");
 });

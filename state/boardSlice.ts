@@ -84,12 +84,13 @@ export function createBoardSlice({ services, getState, setState }: SliceContext)
 
   function saveBoard(changedBoard: VisionBoard): boolean {
     const { visionBoards, commitData, showToast } = getState();
-    const datedBoard = { ...changedBoard, updatedAt: clock.getNow().toISOString() };
-    if (exceedsBoardSizeLimit(datedBoard)) {
+    const board = { ...changedBoard, updatedAt: clock.getNow().toISOString() };
+    if (exceedsBoardSizeLimit(board)) {
       showToast({ message: BOARD_FULL_MESSAGE });
       return false;
     }
-    const board = visionBoardSchema.parse(datedBoard);
+    // The parsed copy is not used, so that unchanged tiles keep their identity.
+    visionBoardSchema.parse(board);
     void commitData({
       visionBoards: findBoard(board.id)
         ? visionBoards.map((otherBoard) => (otherBoard.id === board.id ? board : otherBoard))

@@ -50,6 +50,13 @@ describe("boards", () => {
 });
 
 describe("tiles", () => {
+  test("an edit keeps the identity of the other tiles", async () => {
+    const { actions, getBoard } = await launchWithBoard([{}, {}]);
+    const [unchangedTile] = getBoard().tiles;
+    actions.adjustTile("board", "tile-1", "enlarge");
+    expect(getBoard().tiles[0]).toBe(unchangedTile);
+  });
+
   test("new text on a dark board has a light label", async () => {
     const { actions, getBoard } = await launchWithBoard([], { backgroundColor: "#1B2236" });
     actions.addTextTile("board", "steady");

@@ -35,14 +35,14 @@ export default function AffirmationEditorScreen({
           isCompact
           isDisabled={!isValid}
           onPress={form.saveAndReset}
-          style={styles.secondaryButton}
+          style={styles.shrinking}
         />
       )}
       <Button
         label="Save"
         isDisabled={!isValid}
         onPress={form.saveAndClose}
-        style={styles.primaryButton}
+        style={styles.growing}
       />
     </View>
   );
@@ -75,6 +75,6 @@ export default function AffirmationEditorScreen({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", gap: SPACING.sm },
-  secondaryButton: { flexShrink: 1 },
-  primaryButton: { flexGrow: 1 },
+  shrinking: { flexShrink: 1 },
+  growing: { flexGrow: 1 },
 });

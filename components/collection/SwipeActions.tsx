@@ -24,7 +24,7 @@ type Props = {
   renderRow: (isOpen: boolean) => ReactNode;
 };
 
-/** A swipe to the right toggles the favorite. A swipe to the left uncovers three actions. */
+/** A swipe to the right toggles the favorite. A swipe to the left uncovers Move and Delete. */
 export default function SwipeActions({
   affirmation,
   isEnabled,
@@ -70,13 +70,6 @@ export default function SwipeActions({
   const trailingTiles = isOpen && (
     <>
       <ActionTile
-        icon="sunny-outline"
-        label="On card"
-        color="primaryColor"
-        background="accentBackground"
-        onPress={() => runAction("showOnCard")}
-      />
-      <ActionTile
         icon="pricetag-outline"
         label="Move"
         background="primaryColor"
@@ -111,5 +104,5 @@ export default function SwipeActions({
 
 const styles = StyleSheet.create({
   leading: { flexDirection: "row", width: 1.25 * TILE_WIDTH },
-  trailing: { flexDirection: "row", width: 3 * TILE_WIDTH },
+  trailing: { flexDirection: "row", width: 2 * TILE_WIDTH },
 });

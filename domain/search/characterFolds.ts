@@ -53,13 +53,14 @@ const VARIANTS_BY_BASE = {
   ү: "ұ",
   һ: "ԧ",
   ҽ: "ҿ",
+  ае: "ӕ",
 
   "\u0627": "\u0671", // Arabic alef and alef wasla
   "\u05D5\u05D5": "\u05F0", // Yiddish double vav
   "\u05D5\u05D9": "\u05F1", // Yiddish vav yod
   "\u05D9\u05D9": "\u05F2", // Yiddish double yod
 
-  "'": "‘’‚‛‹›′‵`´ʹʻʼʽʾʿꞌ❛❜\u05F3",
+  "'": "‘’‚‛‹›′‵`´ʹʻʼʽʾʿꞌ❛❜\u1FBD\u1FBF\u05F3",
   '"': "“”„‟⹂«»″‶ʺˮ〝〞〟「」『』❝❞\u05F4",
 };
 

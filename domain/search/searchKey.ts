@@ -17,6 +17,8 @@ const LETTER_ACCENTS =
   /(\p{L})[\u0300-\u036F\u0483-\u0489\u1AB0-\u1AFF\u1DC0-\u1DFF\uFE20-\uFE2F]+/gu;
 /** The nonspacing marks of the Hebrew and Arabic blocks. */
 const VOWEL_POINTS = /(?=\p{Mn})[\u0591-\u06FF\u0898-\u08FF\uFB1E]/gu;
+/** Arabic vowel points in their spacing forms, which decompose to a space and the point. */
+const SPACING_VOWEL_POINTS = /[\uFC5E-\uFC63\uFE70-\uFE7F]/g;
 /** Thai and Lao AM, whose compatibility decompositions end in the different vowel AA. */
 const AM_VOWEL = /[\u0E33\u0EB3]/;
 
@@ -35,6 +37,7 @@ function computeGraphemeKey(grapheme: string): string {
   if (PICTOGRAPH.test(decomposed)) return decomposed.replace(VARIATION_SELECTORS, "").toLowerCase();
   // Variants are replaced before NFKD too, which would turn ´ into a space and an accent.
   const baseText = replaceVariants(decomposed)
+    .replace(SPACING_VOWEL_POINTS, "")
     .normalize(AM_VOWEL.test(grapheme) ? "NFD" : "NFKD")
     .replace(FORMAT_CHARACTERS, "")
     .replace(VOWEL_POINTS, "")

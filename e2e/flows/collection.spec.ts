@@ -70,6 +70,15 @@ test("the list scrolls to a row added to 10,000", async ({ page }) => {
   await expect(getControl(page, "button", "The newest row")).toBeInViewport({ ratio: 1 });
 });
 
+test("a query typed far down the list shows its first match", async ({ page }) => {
+  await openCollection(page, "large");
+  await scrollList(page, 200_000);
+  await page.waitForTimeout(SETTLE_MS);
+  await getControl(page, "searchbox", "Search affirmations").pressSequentially("coracao calm");
+  await expect(page.getByTestId("search-highlight").first()).toBeInViewport();
+  await expect(getControl(page, "heading", "Collection")).toBeInViewport();
+});
+
 test("a dragged category keeps its index after a reload", async ({ page }) => {
   await openCollection(page);
   await pressButton(page, "Categories");

@@ -45,6 +45,7 @@ test.each([
   ["hamza on alef", "أنا هنا", "انا", "أنا"],
   ["tatweel", "سـلام", "سلام", "سـلام"],
   ["Arabic presentation forms", "\uFEB3\uFEFC\uFEE1", "سلام", "\uFEB3\uFEFC\uFEE1"],
+  ["the spacing form of a vowel point", "ق\uFE76وي", "قوي", "ق\uFE76وي"],
   ["Hebrew points", "שָׁלוֹם לי", "שלום", "שָׁלוֹם"],
   ["Hebrew presentation forms", "\uFB2Aלום", "שלום", "\uFB2Aלום"],
   ["full-width letters", "ＣＡＬＭ ２４", "calm 24", "ＣＡＬＭ ２４"],

@@ -15,7 +15,7 @@ export type SourceFilter = z.infer<typeof sourceFilterSchema>;
 
 export const ALL_SOURCE: SourceFilter = { type: "all" };
 
-export function matchesSource(affirmation: Affirmation, source: SourceFilter): boolean {
+function matchesSource(affirmation: Affirmation, source: SourceFilter): boolean {
   if (source.type === "category") return affirmation.categoryId === source.categoryId;
   return source.type === "all" || affirmation.isFavorite;
 }

@@ -99,3 +99,14 @@ test("categories", async ({ page }) => {
   await pressButton(page, "Delete category");
   await captureScreen(page, "categories-delete");
 });
+
+test("affirmation picker", async ({ page }) => {
+  await openApp(page, { ownedPlan: "none" });
+  await openTab(page, "Widgets");
+  await getControl(page, "button", / source/)
+    .first()
+    .click();
+  await page.getByRole("dialog").getByRole("radio").first().click();
+  await enterQuery(page, "calm");
+  await captureScreen(page, "affirmation-picker");
+});

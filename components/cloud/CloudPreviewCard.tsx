@@ -7,6 +7,7 @@ import Icon from "@/components/ui/Icon";
 import Touchable from "@/components/ui/Touchable";
 import { FONT_FAMILIES } from "@/constants/fonts";
 import { RADII, SIZES, SPACING } from "@/constants/spacing";
+import { MAX_CHROME_FONT_SCALE } from "@/constants/typography";
 import { useAppStore } from "@/contexts/StoreContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import { selectPreviewTexts } from "@/domain/cloud/cloudOrder";
@@ -52,7 +53,11 @@ export default function CloudPreviewCard(): ReactElement {
         ))}
       </View>
       <View style={styles.footer}>
-        <AppText variant="bodyStrong" style={[styles.title, { color: getDefaultTextColor(theme) }]}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          style={[styles.title, { color: getDefaultTextColor(theme) }]}
+        >
           Affirmation cloud
         </AppText>
         <View style={[styles.arrow, { backgroundColor: colors.raisedBackground }]}>

@@ -40,10 +40,15 @@ export default function EmptyCloud({ source, color }: Props): ReactElement {
       <View style={styles.actions}>
         {isCollectionEmpty ? (
           <>
-            <Button label="Write an affirmation" onPress={() => openScreen("AffirmationEditor")} />
+            <Button
+              label="Write an affirmation"
+              variant="raised"
+              icon="create-outline"
+              onPress={() => openScreen("AffirmationEditor")}
+            />
             <Button
               label="Browse starter packs"
-              variant="raised"
+              variant="tinted"
               onPress={() => openScreen("StarterPacks")}
             />
           </>

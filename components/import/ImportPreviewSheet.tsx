@@ -125,5 +125,5 @@ export default function ImportPreviewSheet({
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACING.screen },
-  header: { gap: SPACING.md },
+  header: { gap: SPACING.lg },
 });

@@ -1,43 +1,32 @@
 import { MAX_CLOUD_PHRASE_COUNT, STAGE_MARGIN } from "@/constants/cloudLimits";
-import type { Affirmation } from "@/domain/collection/affirmation";
 import type { Size } from "@/utils/geometry";
 import { createSeededRandom } from "@/utils/random";
 
 import { findTopLimit, type PhraseBox } from "./phraseBox";
-import { layOutPhraseText, type PhraseText } from "./phraseText";
+import type { PhraseText } from "./phraseText";
+import { getLooseVariant, listPackedVariants, type PhraseSource } from "./phraseVariants";
 
 /** The rest of the stage's height is left free for motion, and for making room after a drop. */
-const MAX_FILL_RATIO = 0.88;
-const MAX_WIDTH_RATIO = 0.8;
+const MAX_FILL_RATIO = 0.9;
 /** A phrase starts at one side, inset by up to this fraction of the width that it leaves free. */
-const MAX_INSET_RATIO = 0.45;
+const LOOSE_INSET_RATIO = 0.45;
+const PACKED_INSET_RATIO = 0.16;
 /** The left edge, the right edge and the center, as fractions of that width. */
 const PACKING_POSITIONS = [0, 1, 0.5];
 /** Keeps a few phrases together instead of spreading them to the top and bottom edges. */
 const MAX_ADDED_SPACING = 56;
-const SHORT_TEXT_LENGTH = 24;
 
-interface Density {
-  baseFontSize: number;
-  /** Moves a phrase to another position when that lets it share a row. */
-  isPacked: boolean;
-}
+/** A base font size for one phrase per row, or "packed" for phrases that share rows. */
+type Density = number | "packed";
 
-/** From loose to dense. The first one at which the whole source fits is used, or else the last. */
-const DENSITIES: readonly Density[] = [
-  { baseFontSize: 26, isPacked: false },
-  { baseFontSize: 22, isPacked: false },
-  { baseFontSize: 19, isPacked: false },
-  { baseFontSize: 17, isPacked: true },
-];
+/** The first at which the whole source fits is used, or else the last. */
+const DENSITIES: readonly Density[] = [26, 22, 19, "packed"];
 
 export interface CloudPhrase extends PhraseText, PhraseBox {
   id: string;
   /** The whole affirmation, of which `lines` may show only the start. */
   text: string;
 }
-
-type PhraseSource = Pick<Affirmation, "id" | "text" | "isFavorite">;
 
 export interface CloudLayoutOptions {
   stageSize: Size;
@@ -46,47 +35,50 @@ export interface CloudLayoutOptions {
   seed: number;
 }
 
-/** Short texts are larger than long ones and vary in size. Favorites are larger than the rest. */
-function getSizeFactor({ text, isFavorite }: PhraseSource, randomValue: number): number {
-  if (text.length > SHORT_TEXT_LENGTH) return isFavorite ? 1 : 0.9;
-  return isFavorite ? 1.4 + 0.15 * randomValue : 1 + 0.35 * randomValue;
-}
-
-/** Returns the highest free box among `positions`, and the earliest of equally high ones. */
-function findHighestBox(
-  { width, height }: Size,
+/** Returns the variant and position that lie highest, and the earliest of equally high ones. */
+function findHighestPlacement(
+  variants: readonly PhraseText[],
   positions: readonly number[],
   placedBoxes: readonly PhraseBox[],
   stageWidth: number,
-): PhraseBox {
-  const freeWidth = stageWidth - 2 * STAGE_MARGIN - width;
-  return positions
-    .map((position) => {
-      const box = { x: STAGE_MARGIN + Math.floor(position * freeWidth), y: 0, width, height };
-      return { ...box, y: findTopLimit(box, placedBoxes, STAGE_MARGIN) };
-    })
-    .reduce((highest, box) => (box.y < highest.y ? box : highest));
+): PhraseText & PhraseBox {
+  const placements = variants.flatMap((variant) =>
+    positions.map((position) => {
+      const { width, height } = variant;
+      const x = STAGE_MARGIN + Math.floor(position * (stageWidth - 2 * STAGE_MARGIN - width));
+      return { variant, x, y: findTopLimit({ x, y: 0, width, height }, placedBoxes, STAGE_MARGIN) };
+    }),
+  );
+  const { variant, x, y } = placements.reduce((best, other) => (other.y < best.y ? other : best));
+  return { ...variant, x, y };
 }
 
-/** Stacks phrases from the top, on alternating sides, up to the first one that does not fit. */
+/** Returns the positions to try, as fractions of the free width, on alternating sides first. */
+function listPositions(index: number, insetFraction: number, density: Density): number[] {
+  const inset = insetFraction * (density === "packed" ? PACKED_INSET_RATIO : LOOSE_INSET_RATIO);
+  const position = index % 2 === 0 ? inset : 1 - inset;
+  return density === "packed" ? [position, 1 - position, ...PACKING_POSITIONS] : [position];
+}
+
+/** Stacks phrases from the top, up to the first one that does not fit. */
 function stackPhrases(
   affirmations: readonly PhraseSource[],
-  { baseFontSize, isPacked }: Density,
+  density: Density,
   { stageSize, fontScale, seed }: CloudLayoutOptions,
 ): CloudPhrase[] {
   const getRandom = createSeededRandom(seed);
-  const maxWidth = Math.floor(stageSize.width * MAX_WIDTH_RATIO);
   const phrases: CloudPhrase[] = [];
   for (const [index, affirmation] of affirmations.entries()) {
-    const { id, text } = affirmation;
-    const preferredFontSize = baseFontSize * getSizeFactor(affirmation, getRandom());
-    const phraseText = layOutPhraseText(text, { preferredFontSize, fontScale, maxWidth });
-    const inset = affirmations.length === 1 ? 0.5 : MAX_INSET_RATIO * getRandom() ** 2;
-    const position = index % 2 === 0 ? inset : 1 - inset;
-    const positions = isPacked ? [position, 1 - position, ...PACKING_POSITIONS] : [position];
-    const box = findHighestBox(phraseText, positions, phrases, stageSize.width);
-    if (index > 0 && box.y + box.height > stageSize.height * MAX_FILL_RATIO) break;
-    phrases.push({ id, text, ...phraseText, ...box });
+    const options = { stageWidth: stageSize.width, fontScale, sizeFraction: getRandom() };
+    const variants =
+      density === "packed"
+        ? listPackedVariants(affirmation, phrases, options)
+        : [getLooseVariant(affirmation, density, options)];
+    const positions =
+      affirmations.length === 1 ? [0.5] : listPositions(index, getRandom() ** 2, density);
+    const placement = findHighestPlacement(variants, positions, phrases, stageSize.width);
+    if (index > 0 && placement.y + placement.height > stageSize.height * MAX_FILL_RATIO) break;
+    phrases.push({ id: affirmation.id, text: affirmation.text, ...placement });
   }
   return phrases;
 }

@@ -4,8 +4,8 @@ import { clampNumber } from "@/utils/numbers";
 
 import { findBottomLimit, findTopLimit, type PhraseBox, type Point } from "./phraseBox";
 
-/** The positions that are tried on the line from the drop position back to the origin. */
-const FALLBACK_STEP_COUNT = 12;
+const FALLBACK_STEP_COUNT = 4;
+const SWAP_CANDIDATE_COUNT = 3;
 
 /** Returns the position nearest to `position` at which a box of `size` may rest. */
 export function clampToStage(position: Point, size: Size, stageSize: Size): Point {
@@ -46,16 +46,56 @@ function insertBox<Box extends PhraseBox>(
   stageSize: Size,
 ): Box[] | null {
   const maxBottom = Math.floor(stageSize.height - STAGE_MARGIN);
-  const above = neighbors.filter((box) => getCenterY(box) < getCenterY(dropped));
-  const below = neighbors.filter((box) => getCenterY(box) >= getCenterY(dropped));
+  const ordered = [...neighbors].sort((first, second) => getCenterY(first) - getCenterY(second));
+  const above = ordered.filter((box) => getCenterY(box) < getCenterY(dropped));
+  const below = ordered.filter((box) => getCenterY(box) >= getCenterY(dropped));
   const separated = [...pushUp([...above, dropped], maxBottom), ...below];
   const boxes = pushUp(pushDown(separated, STAGE_MARGIN), maxBottom);
   return boxes.every((box) => box.y >= STAGE_MARGIN) ? boxes : null;
 }
 
+function getCenterDistance(first: PhraseBox, second: PhraseBox): number {
+  const deltaX = first.x + first.width / 2 - second.x - second.width / 2;
+  return Math.hypot(deltaX, getCenterY(first) - getCenterY(second));
+}
+
+function getNearerEdgeX({ x, width }: PhraseBox, stageWidth: number): number {
+  const isOnLeft = x + width / 2 < stageWidth / 2;
+  return isOnLeft ? STAGE_MARGIN : Math.floor(stageWidth - STAGE_MARGIN - width);
+}
+
+/** Returns `neighbors` as they are, then with one of those nearest to `dropped` at its `origin`. */
+function listArrangements<Box extends PhraseBox>(
+  neighbors: readonly Box[],
+  dropped: PhraseBox,
+  origin: PhraseBox,
+  stageWidth: number,
+): (readonly Box[])[] {
+  const swaps = [...neighbors]
+    .sort((first, second) => getCenterDistance(first, dropped) - getCenterDistance(second, dropped))
+    .slice(0, SWAP_CANDIDATE_COUNT)
+    .map((swapped) => {
+      const centeredX = origin.x + (origin.width - swapped.width) / 2;
+      const x = getNearerEdgeX({ ...swapped, x: centeredX }, stageWidth);
+      return neighbors.map((box) => (box === swapped ? { ...box, x, y: origin.y } : box));
+    });
+  return [neighbors, ...swaps];
+}
+
+/** Returns `target`, then the positions on the way to the nearer edge and back to the origin. */
+function listDropPositions(origin: PhraseBox, target: Point, stageWidth: number): Point[] {
+  const edge = { x: getNearerEdgeX({ ...origin, ...target }, stageWidth), y: target.y };
+  return [edge, origin].flatMap((end) =>
+    Array.from({ length: FALLBACK_STEP_COUNT + 1 }, (_, step) => ({
+      x: Math.floor(target.x + ((end.x - target.x) * step) / FALLBACK_STEP_COUNT),
+      y: Math.floor(target.y + ((end.y - target.y) * step) / FALLBACK_STEP_COUNT),
+    })),
+  );
+}
+
 /**
- * Moves the phrase with `id` to `position` and makes room for it. Where the stage has no room, it
- * stops at the nearest position on the way there, which in the worst case is its origin.
+ * Moves the phrase with `id` to `position`. Its neighbors make room by moving up or down, or one
+ * of them takes its origin. Where the stage has no room, it rests at a fallback position.
  */
 export function dropPhrase<Phrase extends PhraseBox & { id: string }>(
   phrases: readonly Phrase[],
@@ -65,16 +105,19 @@ export function dropPhrase<Phrase extends PhraseBox & { id: string }>(
 ): readonly Phrase[] {
   const phrase = phrases.find((candidate) => candidate.id === id);
   if (!phrase) return phrases;
-  const neighbors = phrases
-    .filter((other) => other !== phrase)
-    .sort((first, second) => getCenterY(first) - getCenterY(second));
+  const neighbors = phrases.filter((other) => other !== phrase);
   const target = clampToStage(position, phrase, stageSize);
-  for (let step = 0; step < FALLBACK_STEP_COUNT; step += 1) {
-    const ratio = step / FALLBACK_STEP_COUNT;
-    const x = Math.floor(target.x + (phrase.x - target.x) * ratio);
-    const y = Math.floor(target.y + (phrase.y - target.y) * ratio);
-    const movedPhrases = insertBox(neighbors, { ...phrase, x, y }, stageSize);
-    if (movedPhrases) return movedPhrases;
+  const arrangements = listArrangements(
+    neighbors,
+    { ...phrase, ...target },
+    phrase,
+    stageSize.width,
+  );
+  for (const dropPosition of listDropPositions(phrase, target, stageSize.width)) {
+    for (const arrangement of arrangements) {
+      const movedPhrases = insertBox(arrangement, { ...phrase, ...dropPosition }, stageSize);
+      if (movedPhrases) return movedPhrases;
+    }
   }
   // A new array makes the view animate the phrase back from where it was released.
   return [...phrases];

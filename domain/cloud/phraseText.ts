@@ -6,7 +6,9 @@ export const CLOUD_FONT_FACE = "serifA";
 
 const LINE_HEIGHT_RATIO = 1.3;
 const MAX_LINE_COUNT = 3;
-const HORIZONTAL_PADDING = 12;
+/** In em, which is about 24 Latin characters. */
+const SHORT_TEXT_WIDTH = 12;
+const HORIZONTAL_PADDING = 11;
 const VERTICAL_PADDING = 6;
 /** With `PHRASE_HIT_SLOP` around it, this is the height of a touch target. */
 const MIN_HEIGHT = 38;
@@ -55,15 +57,24 @@ interface PhraseTextOptions {
   maxWidth: number;
 }
 
-/** A text too long for three lines shrinks to the minimum font size, and is then shortened. */
+export function isShortText(text: string): boolean {
+  return measureText(text, CLOUD_FONT_FACE) <= SHORT_TEXT_WIDTH;
+}
+
+/**
+ * Shrinks a short text toward one line and any other toward three. At the minimum font size it
+ * wraps further, and is then shortened.
+ */
 export function layOutPhraseText(
   affirmationText: string,
   { preferredFontSize, fontScale, maxWidth }: PhraseTextOptions,
 ): PhraseText {
   const text = affirmationText.replace(/\s+/g, " ");
   const maxTextWidth = maxWidth - 2 * HORIZONTAL_PADDING;
-  const fittingFontSize =
-    (MAX_LINE_COUNT * maxTextWidth) / (measureText(text, CLOUD_FONT_FACE) * WRAP_TOLERANCE);
+  const usableLineCount = isShortText(text) ? 1 : MAX_LINE_COUNT / WRAP_TOLERANCE;
+  const fittingFontSize = Math.floor(
+    (usableLineCount * maxTextWidth) / measureText(text, CLOUD_FONT_FACE),
+  );
   const minFontSize = MIN_CLOUD_FONT_SIZE * Math.max(1, fontScale);
   const fontSize = Math.round(
     Math.max(minFontSize, Math.min(preferredFontSize * fontScale, fittingFontSize)),

@@ -141,6 +141,11 @@ test("shrinks the text of a small source until all of it fits", () => {
   expect(layOutTexts(texts)).toHaveLength(9);
 });
 
+test("sets some short phrases of a full cloud at 24 pt or more", () => {
+  const phrases = layOutTexts(Array(30).fill("I trust my pace"));
+  expect(phrases.filter(({ fontSize }) => fontSize >= 24).length).toBeGreaterThanOrEqual(3);
+});
+
 test("places no phrase for an empty source", () => {
   expect(layOutTexts([])).toEqual([]);
 });

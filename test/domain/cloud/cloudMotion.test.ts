@@ -63,12 +63,12 @@ describe("dropPhrase", () => {
     expect(dropFirstBox({ x: 900, y: -50 }).first).toEqual({ x: 230, y: 10 });
   });
 
-  test("stops beside a neighbor that has no room to move", () => {
+  test("swaps with a neighbor that has no room to move up or down", () => {
     const row = [
       { id: "left", x: 10, y: 10, width: 100, height: 40 },
       { id: "right", x: 280, y: 10, width: 100, height: 40 },
     ];
     const boxes = dropPhrase(row, "left", { x: 280, y: 10 }, { width: 390, height: 60 });
-    expect(boxes.find(({ id }) => id === "left").x).toBe(167);
+    expect(Object.fromEntries(boxes.map(({ id, x }) => [id, x]))).toEqual({ left: 280, right: 10 });
   });
 });

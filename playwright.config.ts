@@ -3,6 +3,7 @@ import { defineConfig } from "@playwright/test";
 import { getChromiumOptions } from "./scripts/chromiumOptions";
 
 const port = Number(process.env.PREVIEW_PORT ?? 8790);
+const launchOptions = getChromiumOptions();
 
 export default defineConfig({
   timeout: 240_000,
@@ -16,7 +17,7 @@ export default defineConfig({
     locale: "en-US",
     timezoneId: "UTC",
     actionTimeout: 30_000,
-    launchOptions: getChromiumOptions(),
+    launchOptions,
   },
   projects: [
     { name: "e2e", testDir: "e2e/flows" },
@@ -26,6 +27,19 @@ export default defineConfig({
       use: {
         deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
         reducedMotion: "reduce",
+      },
+    },
+    {
+      name: "timings",
+      testDir: "e2e/timings",
+      timeout: 900_000,
+      use: {
+        actionTimeout: 180_000,
+        // Hermes has no JIT compiler.
+        launchOptions: {
+          ...launchOptions,
+          args: [...(launchOptions.args ?? []), "--js-flags=--jitless"],
+        },
       },
     },
   ],

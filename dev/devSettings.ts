@@ -4,6 +4,7 @@ import { createStore } from "zustand/vanilla";
 export const DEV_OPTIONS = {
   billingOutcome: ["success", "cancel", "fail", "offline", "empty", "pending"],
   billingDelayMs: ["600", "0", "3000", "600000"],
+  missingProduct: ["none", "monthly", "yearly", "lifetime"],
   ownedPlan: ["none", "monthly", "yearly", "lifetime"],
   platform: ["ios", "android"],
   widgetSync: ["success", "slow", "fail"],

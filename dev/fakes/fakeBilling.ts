@@ -7,7 +7,10 @@ import type { Services } from "@/services/services";
 
 import { waitFor } from "./delay";
 
-type BillingSettings = Pick<DevSettings, "billingOutcome" | "billingDelayMs" | "ownedPlan">;
+type BillingSettings = Pick<
+  DevSettings,
+  "billingOutcome" | "billingDelayMs" | "missingProduct" | "ownedPlan"
+>;
 
 /** The part of a zustand store that the fake uses. `ownedPlan` is the fake store account. */
 interface BillingSettingsStore {
@@ -63,7 +66,7 @@ export function createFakeBilling(
     billing: {
       async getProducts() {
         await simulateRequest();
-        return PRODUCTS;
+        return PRODUCTS.filter(({ planId }) => planId !== settings.getState().missingProduct);
       },
 
       async purchase(planId) {

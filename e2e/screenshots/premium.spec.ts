@@ -1,5 +1,6 @@
 import { test } from "@playwright/test";
 
+import { STORE_DIALOG_TIMEOUT_MS } from "@/constants/premium";
 import { getControl, openApp, openTab, pressButton, setDevSettings } from "@/e2e/helpers/app";
 import { captureScreen } from "@/e2e/helpers/screenshots";
 
@@ -43,7 +44,7 @@ test("paywall without prices", async ({ page }) => {
   await captureScreen(page, "paywall-prices-unavailable");
 });
 
-for (const billingOutcome of ["cancel", "fail", "offline", "pending"]) {
+for (const billingOutcome of ["cancel", "fail", "offline", "empty", "pending"]) {
   test(`paywall after a purchase with outcome ${billingOutcome}`, async ({ page }) => {
     await openPaywall(page);
     await getControl(page, "button", /^Buy yearly/).waitFor();
@@ -52,6 +53,21 @@ for (const billingOutcome of ["cancel", "fail", "offline", "pending"]) {
     await captureScreen(page, `paywall-purchase-${billingOutcome}`);
   });
 }
+
+test("paywall with a product missing from the store", async ({ page }) => {
+  await openPaywall(page, { missingProduct: "monthly" });
+  await captureScreen(page, "paywall-missing-product");
+});
+
+test("paywall after the store dialog times out", async ({ page }) => {
+  await page.clock.install();
+  await openPaywall(page);
+  await getControl(page, "button", /^Buy yearly/).waitFor();
+  await setDevSettings(page, { billingDelayMs: NEVER_MS });
+  await pressButton(page, /^Buy yearly/);
+  await page.clock.fastForward(STORE_DIALOG_TIMEOUT_MS);
+  await captureScreen(page, "paywall-timeout");
+});
 
 test("paywall restore", async ({ page }) => {
   await openPaywall(page, { billingOutcome: "empty" });

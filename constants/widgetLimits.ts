@@ -8,7 +8,7 @@ export const MAX_POOL_SIZE = 72;
 /** The 12 pools of a snapshot and their render specs then stay under 256 KB. */
 export const MAX_POOL_BYTES = 16 * 1024;
 
-/** Holds 280 characters of any script. Only long runs of emoji or combining marks exceed it. */
+/** A larger text, such as a long run of emoji, is shortened and never counts as fitting. */
 export const MAX_WIDGET_TEXT_BYTES = 3 * 1024;
 
 export const WIDGET_SYNC_DEBOUNCE_MS = 800;

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import TabHeader from "@/components/layout/TabHeader";
 import Button from "@/components/ui/Button";
-import { useAppStore } from "@/contexts/StoreContext";
+import { useAppStore, useStoreApi } from "@/contexts/StoreContext";
 import { getLastSyncLabel } from "@/domain/widgets/widgetMessages";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { canSyncWidgets } from "@/state/widgetSlice";
@@ -13,7 +13,13 @@ export default function WidgetsHeader(): ReactElement {
   const isSyncing = useAppStore((state) => state.isSyncingWidgets);
   const hasFailed = useAppStore((state) => state.widgetSyncErrorCode !== null);
   const syncedAt = useAppStore((state) => state.widgetsSyncedAt);
-  const syncWidgets = useAppStore((state) => state.syncWidgets);
+  const store = useStoreApi();
+
+  async function syncNow(): Promise<void> {
+    await store.getState().syncWidgets({ isForced: true });
+    const { widgetSyncErrorCode, showToast } = store.getState();
+    if (widgetSyncErrorCode === null) showToast({ message: "Your widgets are up to date" });
+  }
 
   function getStatusLabel(): string {
     if (isSyncing) return "Syncing…";
@@ -33,7 +39,7 @@ export default function WidgetsHeader(): ReactElement {
           isCompact
           isBusy={isSyncing}
           isDisabled={!canSync}
-          onPress={() => void syncWidgets({ isForced: true })}
+          onPress={() => void syncNow()}
         />
       }
     />

@@ -1,5 +1,6 @@
+import { MAX_WIDGET_TEXT_BYTES } from "@/constants/widgetLimits";
 import type { Affirmation } from "@/domain/collection/affirmation";
-import { getUtf8Size } from "@/utils/text";
+import { exceedsUtf8Limit, getUtf8Size } from "@/utils/text";
 
 import type { TextArea } from "./textArea";
 import { canFitText, fitWidgetText, type TextFit } from "./textFitting";
@@ -41,7 +42,11 @@ const getWidgetText = memoizeByRecord(({ text }) => normalizeWidgetText(text));
 
 function createFitter(area: TextArea): AffirmationFitter {
   return {
-    canFit: memoizeByRecord((affirmation) => canFitText(getWidgetText(affirmation), area)),
+    canFit: memoizeByRecord(
+      (affirmation) =>
+        !exceedsUtf8Limit(affirmation.text, MAX_WIDGET_TEXT_BYTES) &&
+        canFitText(getWidgetText(affirmation), area),
+    ),
     fitAffirmation: memoizeByRecord((affirmation) => {
       const source = {
         id: replaceLoneSurrogates(affirmation.id),

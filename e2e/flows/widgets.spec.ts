@@ -32,7 +32,7 @@ test("a drag in the color picker changes the color of the preview", async ({ pag
 test.describe("contact sheet", () => {
   test.use({ viewport: { width: 1660, height: 900 } });
 
-  test("the browser draws every line within its widget", async ({ page }) => {
+  test("the browser draws every line in full and within its widget", async ({ page }) => {
     await page.goto("/?contactSheet");
     await getControl(page, "region", "presets").waitFor();
     const clippedLines = await page.locator("[aria-hidden=true] [dir=auto]").evaluateAll((lines) =>
@@ -42,7 +42,12 @@ test.describe("contact sheet", () => {
           range.selectNodeContents(line);
           const textBounds = range.getBoundingClientRect();
           const widgetBounds = line.parentElement.getBoundingClientRect();
-          return textBounds.left < widgetBounds.left || textBounds.right > widgetBounds.right;
+          const isEllipsized = line.scrollWidth > line.clientWidth;
+          return (
+            isEllipsized ||
+            textBounds.left < widgetBounds.left ||
+            textBounds.right > widgetBounds.right
+          );
         })
         .map((line) => line.textContent),
     );

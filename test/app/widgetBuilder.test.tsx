@@ -90,6 +90,19 @@ test("a typed hex code becomes a surface color", async () => {
   expect((await readStoredConfig(services, "home-small")).colors).toEqual(["#AA3366"]);
 });
 
+test.each([
+  ["Add a color", 3],
+  ["Remove color", 1],
+])("%s leaves a gradient of two colors with %i", async (buttonName, expectedCount) => {
+  const design = { surface: "gradient", colors: ["#1D4045", "#0E2226"] };
+  const services = await openBuilder("Small", [createWidgetConfig("home-small", design)]);
+  await openTab("Surface");
+  await pressButton(/^Color 2/);
+  await pressButton(buttonName);
+  await pressButton("Save");
+  expect((await readStoredConfig(services, "home-small")).colors).toHaveLength(expectedCount);
+});
+
 test("one press corrects an unreadable text color", async () => {
   const design = { surface: "solid", colors: ["#FCE3C8"], textColor: "#FFFFFF" };
   await openBuilder("Small", [createWidgetConfig("home-small", design)]);

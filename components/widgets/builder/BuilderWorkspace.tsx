@@ -22,9 +22,8 @@ import PreviewControls from "./PreviewControls";
 import PreviewStage from "./PreviewStage";
 import type { WidgetDrafts } from "./useWidgetDrafts";
 
-/** The share of the height that the preview may take, without and with the keyboard. */
-const PREVIEW_HEIGHT_RATIO = 0.26;
-const TYPING_PREVIEW_HEIGHT_RATIO = 0.13;
+/** The share of the height that the preview may take. */
+const PREVIEW_HEIGHT_RATIOS = { home: 0.22, lock: 0.26, typing: 0.13 };
 
 const MIN_HEIGHT_FOR_PINNED_STATUS = 640;
 
@@ -67,6 +66,7 @@ export default function BuilderWorkspace({
     accessibilityLabel: affirmation?.text ?? EMPTY_WIDGET_MESSAGE,
   };
 
+  const isHome = isHomeKind(config.kind);
   const isStatusPinned = size.height >= MIN_HEIGHT_FOR_PINNED_STATUS;
 
   function changeConfig(changes: WidgetConfigChanges): void {
@@ -74,7 +74,6 @@ export default function BuilderWorkspace({
   }
 
   function renderStageControls(): ReactElement {
-    const isHome = isHomeKind(config.kind);
     // A status that is not pinned may be scrolled out of view, and this warning must be seen.
     const readability = isHome && !isStatusPinned ? getReadability(config) : null;
     if (readability?.status === "unreadable") {
@@ -100,7 +99,8 @@ export default function BuilderWorkspace({
     );
   }
 
-  const heightRatio = isTyping ? TYPING_PREVIEW_HEIGHT_RATIO : PREVIEW_HEIGHT_RATIO;
+  const restingRatio = isHome ? PREVIEW_HEIGHT_RATIOS.home : PREVIEW_HEIGHT_RATIOS.lock;
+  const heightRatio = isTyping ? PREVIEW_HEIGHT_RATIOS.typing : restingRatio;
   return (
     <>
       <PreviewStage

@@ -43,54 +43,56 @@ export default function SurfaceColorEditor({
     onChange(removeColor(design, colorIndex));
   }
 
+  const wells = (
+    <View style={styles.wells}>
+      {colors.map((color, index) => (
+        <Touchable
+          key={index}
+          label={`Color ${index + 1}, ${color}`}
+          aria-expanded={index === editedIndex}
+          onPress={() => onEdit(index === editedIndex ? null : index)}
+          style={[
+            styles.well,
+            { backgroundColor: themeColors.controlBackground },
+            index === editedIndex && { borderColor: themeColors.primaryColor },
+          ]}
+        >
+          <View
+            style={[styles.dot, { backgroundColor: color, borderColor: themeColors.borderColor }]}
+          />
+          <AppText variant="captionStrong" numberOfLines={1}>
+            {color}
+          </AppText>
+        </Touchable>
+      ))}
+      {!isSolid && colors.length < MAX_WIDGET_COLOR_COUNT && (
+        <IconButton icon="add" label="Add a color" variant="filled" onPress={addColor} />
+      )}
+    </View>
+  );
+  if (editedIndex === null || !editedColor) {
+    return <LabeledSection label={isSolid ? "Color" : "Colors"}>{wells}</LabeledSection>;
+  }
   return (
-    <LabeledSection label={isSolid ? "Color" : "Colors"}>
-      <View style={styles.wells}>
-        {colors.map((color, index) => (
-          <Touchable
-            key={index}
-            label={`Color ${index + 1}, ${color}`}
-            aria-expanded={index === editedIndex}
-            onPress={() => onEdit(index === editedIndex ? null : index)}
-            style={[
-              styles.well,
-              { backgroundColor: themeColors.controlBackground },
-              index === editedIndex && { borderColor: themeColors.primaryColor },
-            ]}
-          >
-            <View
-              style={[styles.dot, { backgroundColor: color, borderColor: themeColors.borderColor }]}
-            />
-            <AppText variant="captionStrong" numberOfLines={1}>
-              {color}
-            </AppText>
-          </Touchable>
-        ))}
-        {!isSolid && colors.length < MAX_WIDGET_COLOR_COUNT && (
-          <IconButton icon="add" label="Add a color" variant="filled" onPress={addColor} />
+    <View style={styles.editor}>
+      <View style={styles.actions}>
+        <Button label="Done" variant="plain" isCompact onPress={() => onEdit(null)} />
+        {colors.length > 1 && (
+          <Button
+            label="Remove color"
+            variant="quiet"
+            isCompact
+            onPress={() => deleteColor(editedIndex)}
+          />
         )}
       </View>
-      {editedIndex !== null && editedColor && (
-        <>
-          <ColorPicker
-            key={editedIndex}
-            color={editedColor}
-            onChange={(color) => onChange(replaceColor(design, editedIndex, color))}
-          />
-          <View style={styles.actions}>
-            {colors.length > 1 && (
-              <Button
-                label="Remove color"
-                variant="quiet"
-                isCompact
-                onPress={() => deleteColor(editedIndex)}
-              />
-            )}
-            <Button label="Done" variant="tinted" isCompact onPress={() => onEdit(null)} />
-          </View>
-        </>
-      )}
-    </LabeledSection>
+      {wells}
+      <ColorPicker
+        key={editedIndex}
+        color={editedColor}
+        onChange={(color) => onChange(replaceColor(design, editedIndex, color))}
+      />
+    </View>
   );
 }
 
@@ -107,6 +109,12 @@ const styles = StyleSheet.create({
     borderColor: "transparent",
     borderRadius: RADII.control,
   },
-  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: SPACING.md },
+  editor: { gap: SPACING.sm, marginTop: -SPACING.md },
+  actions: {
+    flexDirection: "row-reverse",
+    justifyContent: "space-between",
+    marginHorizontal: -SPACING.sm,
+    marginBottom: -SPACING.sm,
+  },
   dot: { width: 22, height: 22, borderWidth: StyleSheet.hairlineWidth, borderRadius: RADII.pill },
 });

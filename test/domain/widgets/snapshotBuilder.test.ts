@@ -69,6 +69,11 @@ describe("sources", () => {
     expect(getPoolTexts(snapshot, "lock-small-1")).toEqual(["Breathe"]);
   });
 
+  test("a text that the byte limit shortens does not count as fitting", () => {
+    const affirmations = createAffirmations(["Breathe", `a${"\u0301".repeat(2000)}`]);
+    expect(getPoolTexts(createSnapshot({ affirmations }), "home-medium")).toEqual(["Breathe"]);
+  });
+
   test("a slot that no text fits shows an ellipsized one", () => {
     const snapshot = createSnapshot({ affirmations: createAffirmations([LONG_TEXT]) });
     expect(getSlotContent(snapshot, "lock-small-1").textBlock.lines.at(-1)).toMatch(/…$/);

@@ -196,6 +196,10 @@ describe("refused files", () => {
     ["affirmations", { affirmations: { 0: affirmation } }],
     ["journalEntries", { journalEntries: null }],
     ["affirmations[1].text", { affirmations: createAffirmations(["a", "b".repeat(281)]) }],
+    [
+      "affirmations[0].createdAt",
+      { affirmations: [{ ...affirmation, createdAt: "2027-01-01 08:00:00Z" }] },
+    ],
     ["affirmations[0]", { affirmations: [null] }],
     ["cardStyle.textSize", { cardStyle: { ...DATA.cardStyle, textSize: 52 } }],
     ["cardStyle", { cardStyle: [DATA.cardStyle] }],

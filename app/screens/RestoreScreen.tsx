@@ -1,4 +1,4 @@
-import { usePreventRemove } from "@react-navigation/native";
+import { useNavigationState, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 
 import type { RootScreenProps } from "@/app/navigation/routes";
@@ -27,11 +27,10 @@ export default function RestoreScreen({
   );
 
   // A restore ends onboarding, which removes the only route below this one.
+  const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === route.key);
   useEffect(() => {
-    if (step.name === "result" && !navigation.canGoBack()) {
-      navigation.reset({ index: 1, routes: [{ name: "Tabs" }, route] });
-    }
-  }, [step.name, navigation, route]);
+    if (isFirstRoute) navigation.reset({ index: 1, routes: [{ name: "Tabs" }, route] });
+  }, [isFirstRoute, navigation, route]);
 
   return (
     <PageLayout

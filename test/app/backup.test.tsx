@@ -174,6 +174,11 @@ describe("restore from Onboarding", () => {
     return services;
   }
 
+  it("stays on the result", async () => {
+    await restoreOnFreshInstall();
+    expect(screen.getByRole("heading", { name: "Backup restored" })).toBeOnTheScreen();
+  });
+
   it.each(["Go to Today", "Back"])("ends on Today after %s", async (buttonName) => {
     await restoreOnFreshInstall();
     await pressButton(buttonName);

@@ -1,8 +1,5 @@
 const expoPreset = require("jest-expo/jest-preset");
 
-// A failed query would otherwise print the whole component tree.
-process.env.DEBUG_PRINT_LIMIT ??= "0";
-
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 const roots = ["<rootDir>/test"];
 

@@ -36,10 +36,10 @@ export default function AppContent(): ReactElement | null {
         <SectionGate sectionNames={["preferences"]} subject="Mornleaf">
           <RootNavigator />
         </SectionGate>
+        <WidgetSynchronizer />
       </ErrorBoundary>
       <DeferredLoader />
       <EntitlementRefresher />
-      <WidgetSynchronizer />
     </GestureHandlerRootView>
   );
 }

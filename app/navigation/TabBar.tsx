@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import AppText from "@/components/ui/AppText";
 import Icon from "@/components/ui/Icon";
@@ -18,6 +18,9 @@ const TAB_ICONS = {
   Widgets: "grid",
 } as const;
 
+/** VoiceOver announces tabs only inside a "tabbar", a role that Android rejects. */
+const BAR_ROLE = Platform.OS === "ios" ? "tabbar" : "tablist";
+
 /** Five labels have to fit side by side on a 360-point screen. */
 const MAX_LABEL_FONT_SCALE = 1.1;
 
@@ -29,7 +32,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
     borderTopColor: colors.borderColor,
   };
   return (
-    <View role="tablist" style={[styles.bar, barStyle]}>
+    <View accessibilityRole={BAR_ROLE} style={[styles.bar, barStyle]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const icon = TAB_ICONS[route.name as keyof TabParamList];

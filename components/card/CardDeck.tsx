@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -10,6 +11,7 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 
 import { RADII } from "@/constants/spacing";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { playLightHaptic } from "@/utils/haptics";
 
 import CardFace from "./CardFace";
@@ -27,6 +29,7 @@ type Props = ComponentProps<typeof CardFace> & { onStep: (offset: 1 | -1) => voi
 /** The current card. A tap or a swipe left shows the next one, and a swipe right the previous. */
 export default function CardDeck({ onStep, ...faceProps }: Props): ReactElement {
   const { text, caption, appearance } = faceProps;
+  useAnnouncement(useIsFocused() ? text : null);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [
@@ -66,6 +69,7 @@ export default function CardDeck({ onStep, ...faceProps }: Props): ReactElement 
           aria-label={`${text}, ${caption}`}
           aria-live="polite"
           accessibilityHint="Shows the next card"
+          onAccessibilityTap={() => stepCard(1)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
             stepCard(nativeEvent.actionName === "previous" ? -1 : 1)

@@ -14,7 +14,8 @@ export default function SectionStatus({ hasFailed, subject, onRetry }: Props): R
   if (!hasFailed) {
     return (
       <ActivityIndicator
-        aria-label={`Loading ${subject}`}
+        accessible
+        accessibilityLabel={`Loading ${subject}`}
         color={colors.primaryColor}
         style={styles.spinner}
       />

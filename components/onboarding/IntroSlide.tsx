@@ -6,6 +6,7 @@ import CardBackground from "@/components/card/CardBackground";
 import AppText from "@/components/ui/AppText";
 import { RADII, SPACING } from "@/constants/spacing";
 import { useTheme } from "@/contexts/ThemeContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useElementSize } from "@/hooks/useElementSize";
 
 import MiniCard from "./MiniCard";
@@ -16,6 +17,7 @@ type Props = { slide: OnboardingSlide };
 export default function IntroSlide({ slide }: Props): ReactElement {
   const { isDark } = useTheme();
   const [size, handleLayout] = useElementSize();
+  useAnnouncement(`${slide.title}. ${slide.message}`);
   const scale = size ? (0.9 * Math.min(size.width, size.height)) / ILLUSTRATION_SIZE : 0;
   return (
     <ScrollView contentContainerStyle={styles.content}>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { ColorToken } from "@/constants/colors";
 import { RADII, SIZES, SPACING } from "@/constants/spacing";
 import { useTheme } from "@/contexts/ThemeContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import AppText from "./AppText";
 import Button from "./Button";
@@ -34,6 +35,7 @@ export default function Notice({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { icon, background, content } = TONES[tone];
+  useAnnouncement(tone === "info" ? null : [title, message].filter(Boolean).join(". "));
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={20} color={content} />

@@ -3,9 +3,11 @@ import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useId } f
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppStore } from "@/contexts/StoreContext";
 import { useTheme } from "@/contexts/ThemeContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 type Props = {
   label: string;
@@ -26,9 +28,11 @@ export default function Overlay({
   children,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const overlayId = useId();
   const registerOverlay = useAppStore((state) => state.registerOverlay);
   const isTopOverlay = useAppStore((state) => state.overlayIds.at(-1) === overlayId);
+  useAnnouncement(label);
   const requestClose = useEffectEvent(onClose);
 
   useEffect(() => {
@@ -62,7 +66,11 @@ export default function Overlay({
         >
           <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.backdrop} />
         </Animated.View>
-        <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.content}
+        >
           {children}
         </KeyboardAvoidingView>
       </View>

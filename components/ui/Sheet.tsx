@@ -1,14 +1,14 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
-  SlideInDown,
+  Easing,
   SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { SHADOWS } from "@/constants/colors";
@@ -47,7 +47,7 @@ export default function Sheet({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const dragOffset = useSharedValue(0);
+  const dragOffset = useSharedValue(useSafeAreaFrame().height);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
     .activeOffsetY(8)
@@ -56,6 +56,11 @@ export default function Sheet({
       if (event.translationY > CLOSE_DISTANCE) scheduleOnRN(onClose);
       dragOffset.set(withTiming(0));
     });
+
+  // A transform follows layout changes, such as the keyboard opening; an entering animation does not.
+  useEffect(() => {
+    dragOffset.set(withTiming(0, { duration: 260, easing: Easing.out(Easing.cubic) }));
+  }, [dragOffset]);
 
   return (
     <Overlay label={title} onClose={onClose} isDimmed={size !== "preview"}>
@@ -69,7 +74,6 @@ export default function Sheet({
         {preview}
       </View>
       <Animated.View
-        entering={SlideInDown.duration(260)}
         exiting={SlideOutDown.duration(180)}
         style={[styles.frame, size === "full" && styles.fill, size === "preview" && styles.limited]}
       >

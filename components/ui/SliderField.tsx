@@ -47,9 +47,10 @@ export default function SliderField({
         {label}
       </AppText>
       <Slider
-        role="slider"
-        aria-label={label}
-        aria-valuetext={valueLabel}
+        // The slider passes its props to a native view, which does not map the aria-* names.
+        accessibilityRole="adjustable"
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueLabel }}
         value={value}
         minimumValue={minimum}
         maximumValue={maximum}

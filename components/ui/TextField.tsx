@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { RADII, SIZES, SPACING } from "@/constants/spacing";
 import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { formatNumber } from "@/utils/text";
 
 import AppText from "./AppText";
@@ -27,6 +28,8 @@ export default function TextField({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorMessage);
+  const { fontFamily, fontSize } = TEXT_VARIANTS[variant];
   const idleBorderColor = isFocused ? colors.primaryColor : colors.borderColor;
   return (
     <View style={styles.field}>
@@ -52,7 +55,8 @@ export default function TextField({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
-          TEXT_VARIANTS[variant],
+          // A line height moves the text of a single-line input off center on iOS.
+          inputProps.multiline ? TEXT_VARIANTS[variant] : { fontFamily, fontSize },
           styles.input,
           inputProps.multiline && styles.multiline,
           {
@@ -64,7 +68,7 @@ export default function TextField({
         ]}
       />
       {errorMessage ? (
-        <AppText role="alert" variant="detail" color="errorColor">
+        <AppText role="alert" aria-live="polite" variant="detail" color="errorColor">
           {errorMessage}
         </AppText>
       ) : null}

@@ -7,6 +7,7 @@ import Button from "@/components/ui/Button";
 import { SPACING } from "@/constants/spacing";
 import { useAppStore } from "@/contexts/StoreContext";
 import { ALL_SOURCE, getSourceCategoryId, getSourceLabel } from "@/domain/collection/sourceFilter";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { CollectionFilter } from "@/hooks/useCollectionFilter";
 import { formatCount } from "@/utils/text";
 
@@ -43,6 +44,7 @@ export default function NoResults({ filter }: Props): ReactElement {
   }
 
   const { title, message } = getExplanation();
+  useAnnouncement(title);
   const offersAll = matches.length > 0;
   return (
     <View style={styles.content}>

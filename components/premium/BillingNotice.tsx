@@ -1,5 +1,4 @@
-import { type ComponentProps, type ReactElement, useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import type { ComponentProps, ReactElement } from "react";
 
 import Notice from "@/components/ui/Notice";
 import type { BillingOutcome } from "@/domain/premium/billingOutcome";
@@ -54,12 +53,5 @@ type Props = { outcome: BillingOutcome };
 
 export default function BillingNotice({ outcome }: Props): ReactElement | null {
   const content = getNoticeContent(outcome);
-  const announcement = [content?.title, content?.message].filter(Boolean).join(". ");
-
-  // VoiceOver has no live regions.
-  useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
-
   return content && <Notice {...content} />;
 }

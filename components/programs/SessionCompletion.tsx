@@ -17,6 +17,7 @@ import { useTheme } from "@/contexts/ThemeContext";
 import { getSceneryDrawing } from "@/domain/card/cardBackground";
 import type { StepLocation } from "@/domain/programs/program";
 import type { ProgramStatus } from "@/domain/programs/programProgress";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import StepAffirmation from "./StepAffirmation";
 
@@ -28,6 +29,8 @@ export default function SessionCompletion({ location, status }: Props): ReactEle
   const { colors, isDark } = useTheme();
   const { program, day } = location;
   const nextDay = status.nextLocation?.day;
+  const title = nextDay ? `Day ${day.day} complete` : "Program complete";
+  useAnnouncement(title);
 
   const footer = (
     <>
@@ -56,7 +59,7 @@ export default function SessionCompletion({ location, status }: Props): ReactEle
       </View>
       <View aria-live="polite" style={styles.summary}>
         <AppText role="heading" variant="title" isCentered>
-          {nextDay ? `Day ${day.day} complete` : "Program complete"}
+          {title}
         </AppText>
         <AppText color="secondaryText" isCentered>
           {nextDay

@@ -35,7 +35,7 @@ export default function Notice({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { icon, background, content } = TONES[tone];
-  useAnnouncement(tone === "info" ? null : [title, message].filter(Boolean).join(". "));
+  useAnnouncement([title, message].filter(Boolean).join(". "));
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={20} color={content} />

@@ -48,7 +48,8 @@ export default function EmptyCloud({ source, color }: Props): ReactElement {
             />
             <Button
               label="Browse starter packs"
-              variant="tinted"
+              variant="raised"
+              icon="sparkles-outline"
               onPress={() => openScreen("StarterPacks")}
             />
           </>

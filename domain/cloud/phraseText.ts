@@ -14,6 +14,8 @@ const VERTICAL_PADDING = 6;
 const MIN_HEIGHT = 38;
 /** Allows for the space that breaking between words leaves at the end of a line. */
 const WRAP_TOLERANCE = 1.18;
+/** The widths that balancing tries, as multiples of the mean line width. */
+const BALANCE_TOLERANCES = [WRAP_TOLERANCE, 1.35];
 const ELLIPSIS = "…";
 
 /** The size includes the padding of the highlight pill. */
@@ -40,10 +42,14 @@ function breakLines(text: string, fontSize: number, maxWidth: number): string[] 
   if (textWidth <= maxWidth) return [text];
   const lines = wrapLines(text, fontSize, maxWidth);
   if (lines.length <= MAX_LINE_COUNT) {
-    const balancedWidth = Math.min(maxWidth, (textWidth / lines.length) * WRAP_TOLERANCE);
-    const balancedLines = wrapLines(text, fontSize, balancedWidth);
-    const hasBrokenWord = balancedLines.join(" ") !== lines.join(" ");
-    return balancedLines.length > lines.length || hasBrokenWord ? lines : balancedLines;
+    const hasWholeWords = lines.join(" ") === text;
+    for (const tolerance of BALANCE_TOLERANCES) {
+      const balancedWidth = Math.min(maxWidth, (textWidth / lines.length) * tolerance);
+      const balancedLines = wrapLines(text, fontSize, balancedWidth);
+      const breaksWord = hasWholeWords && balancedLines.join(" ") !== text;
+      if (balancedLines.length === lines.length && !breaksWord) return balancedLines;
+    }
+    return lines;
   }
   const ellipsisWidth = measureText(ELLIPSIS, CLOUD_FONT_FACE) * fontSize;
   const [lastLine] = wrapLines(lines[MAX_LINE_COUNT - 1] ?? "", fontSize, maxWidth - ellipsisWidth);

@@ -14,8 +14,7 @@ export interface ImportContent extends ParsedImport {
 }
 
 export type ImportResult =
-  | { success: true; content: ImportContent }
-  | { success: false; failure: ImportFailure };
+  { success: true; content: ImportContent } | { success: false; failure: ImportFailure };
 
 interface ImportFile {
   name: string;

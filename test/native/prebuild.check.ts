@@ -10,7 +10,7 @@ import { AndroidConfig, XML } from "expo/config-plugins";
 import { expo as appConfig } from "@/app.json";
 import { FONT_FAMILIES } from "@/constants/fonts";
 
-import { EXTENSION_DIRECTORY, findCaptures, readText, runCommand } from "./projectFiles";
+import { EXTENSION_DIRECTORY, findCaptures, findFiles, readText, runCommand } from "./projectFiles";
 
 const FONT_FILE_NAMES = Object.values(FONT_FAMILIES).map((family) => `${family}.ttf`);
 const RESOURCE_FILE_NAMES = [...FONT_FILE_NAMES, "empty-snapshot.json", "sample-snapshot.json"];
@@ -46,6 +46,10 @@ async function readAndroidApplication() {
   return AndroidConfig.Manifest.getMainApplicationOrThrow(await readAndroidManifest());
 }
 
+async function readAndroidActivity() {
+  return AndroidConfig.Manifest.getMainActivityOrThrow(await readAndroidManifest());
+}
+
 test("iOS: the app embeds the widget extension", () => {
   assert.match(xcodeProject, /MornleafWidgets\.appex in Embed Foundation Extensions/);
 });
@@ -79,9 +83,25 @@ test("iOS: the app registers the URL scheme of widget taps", () => {
   assert(readPlistStrings("ios/Mornleaf/Info.plist", "CFBundleURLSchemes").includes("mornleaf"));
 });
 
-test("iOS: the photo library is the only permission", () => {
+// Without PhotoLibraryAdd, the share sheet omits "Save Image" or crashes on it.
+test("iOS: picking and saving photos are the only permissions", () => {
   const info = readText(projectRoot, "ios/Mornleaf/Info.plist");
-  assert.deepEqual(findCaptures(info, /<key>NS(\w+)UsageDescription</g), ["PhotoLibrary"]);
+  const permissionNames = findCaptures(info, /<key>NS(\w+)UsageDescription</g);
+  assert.deepEqual(permissionNames.sort(), ["PhotoLibrary", "PhotoLibraryAdd"]);
+});
+
+// Autolinking skips, with only a warning, a pod that needs a later iOS than the Podfile's.
+test("iOS: each module's podspec has the Podfile's deployment target", () => {
+  const properties = JSON.parse(readText(projectRoot, "ios/Podfile.properties.json"));
+  const podTargets = findFiles("modules", ".podspec").flatMap((file) =>
+    findCaptures(readText(file), /:ios => '(.*)'/g),
+  );
+  assert.deepEqual([...new Set(podTargets)], [properties["ios.deploymentTarget"]]);
+});
+
+test("iOS: a right-to-left system language does not mirror the layout", () => {
+  const info = readText(projectRoot, "ios/Mornleaf/Info.plist");
+  assert.match(info, /ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
 });
 
 test("iOS: the privacy manifest declares no tracking and no collected data", () => {
@@ -103,6 +123,19 @@ test("Android: the AsyncStorage database may grow to 512 MB", () => {
 test("Android: the app registers the URL scheme of widget taps", async () => {
   const schemes = await AndroidConfig.Scheme.getSchemesFromManifest(await readAndroidManifest());
   assert(schemes.includes("mornleaf"));
+});
+
+test("Android: the activity starts with the splash theme", async () => {
+  assert.equal((await readAndroidActivity()).$["android:theme"], "@style/Theme.App.SplashScreen");
+});
+
+test("Android: the keyboard mode is adjustResize, which the keyboard controller needs", async () => {
+  assert.equal((await readAndroidActivity()).$["android:windowSoftInputMode"], "adjustResize");
+});
+
+test("Android: a right-to-left system language does not mirror the layout", () => {
+  const strings = readText(projectRoot, "android/app/src/main/res/values/strings.xml");
+  assert.match(strings, /name="ExpoLocalization_supportsRTL"[^>]*>false</);
 });
 
 test("Android: the app's manifest requests only INTERNET and VIBRATE", async () => {

@@ -78,3 +78,10 @@ test("extreme boards", async ({ page }) => {
   await pressButton(page, "Back");
   await captureScreen(page, "board-shelf-extreme");
 });
+
+test("new board", async ({ page }) => {
+  await openApp(page);
+  await openTab(page, "Practice");
+  await pressButton(page, "New board");
+  await captureScreen(page, "board-name");
+});

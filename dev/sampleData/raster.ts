@@ -2,8 +2,8 @@ import { colord } from "colord";
 
 import { clampNumber } from "@/utils/numbers";
 
-export const RASTER_WIDTH = 360;
-export const RASTER_HEIGHT = 450;
+const RASTER_WIDTH = 360;
+const RASTER_HEIGHT = 450;
 
 const BMP_HEADER_SIZE = 54;
 const BYTES_PER_PIXEL = 3;

@@ -10,6 +10,7 @@ const NEW_FONT_SIZE = 26;
 const BOARD_PADDING = 18;
 const DUPLICATE_OFFSET = 16;
 const GRID_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
+const BLANK_TILE = { text: null, imagePath: null, x: 0, y: 0, w: 0, h: 0, rotation: 0, z: 0 };
 const ROTATIONS = [-3, 3, 2, -2, -4, 4];
 
 /** The photos of one pick together cover about this fraction of the board. */
@@ -45,7 +46,9 @@ export function createTextTile(
   const [darkPreset, lightPreset] = TILE_COLORS;
   const { color } = isDarkColor(backgroundColor) ? lightPreset : darkPreset;
   const tile = tileSchema.parse({
-    ...{ kind: "text", imagePath: null, x: 0, y: 0, w: 0, h: 0, rotation: 0, z: 0, color },
+    ...BLANK_TILE,
+    kind: "text",
+    color,
     ...tiles.findLast(({ kind }) => kind === "text"),
     ...fields,
   });
@@ -66,7 +69,7 @@ export function createPhotoTile(
   const size = { width: photo.width * scale, height: photo.height * scale };
   const bounds = findFreeBounds(tiles, size, photoCount === 1);
   const { id, fileName } = photo;
-  return tileSchema.parse({ id, kind: "image", text: null, imagePath: fileName, ...bounds, z: 0 });
+  return tileSchema.parse({ ...BLANK_TILE, ...bounds, id, kind: "image", imagePath: fileName });
 }
 
 /** The copy is offset toward the center of the board, so that an edge cannot cancel the offset. */

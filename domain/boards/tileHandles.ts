@@ -18,7 +18,7 @@ export type TileHandle = (typeof TILE_HANDLES)[number];
 /** The distance from a corner to its handle, along each axis of the tile. */
 export const HANDLE_OFFSET = 4;
 
-function getDistance(first: Point, second: Point): number {
+function measurePointDistance(first: Point, second: Point): number {
   "worklet";
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
@@ -40,9 +40,9 @@ export function getHandlePosition(bounds: TileBounds, handle: TileHandle): Point
 /** A point nearer to the tile's center is not on a handle, so a small tile can still be moved. */
 export function findHandleAt(bounds: TileBounds, point: Point, radius: number): TileHandle | null {
   "worklet";
-  const maxDistance = Math.min(radius, getDistance(point, getCenter(bounds)));
+  const maxDistance = Math.min(radius, measurePointDistance(point, getCenter(bounds)));
   const isInRange = (handle: TileHandle): boolean =>
-    getDistance(point, getHandlePosition(bounds, handle)) <= maxDistance;
+    measurePointDistance(point, getHandlePosition(bounds, handle)) <= maxDistance;
   return TILE_HANDLES.find(isInRange) ?? null;
 }
 

@@ -17,7 +17,7 @@ async function waitForSave(page) {
 }
 
 /** Moves two touch points from `startOffset` to `endOffset`, on opposite sides of `center`. */
-async function moveTwoFingers(page, center, startOffset, endOffset) {
+async function dispatchPinch(page, center, startOffset, endOffset) {
   const session = await page.context().newCDPSession(page);
   const stepCount = 20;
   for (let step = 0; step <= stepCount; step += 1) {
@@ -136,7 +136,7 @@ test.describe("with a touch screen", () => {
     await openBoard(page, "Home");
     const tile = getTile(page, "Photo 3");
     const start = await measureElement(tile);
-    await moveTwoFingers(page, start, { x: 0, y: 40 }, { x: 0, y: 100 });
+    await dispatchPinch(page, start, { x: 0, y: 40 }, { x: 0, y: 100 });
     await waitForSave(page);
     expect((await measureElement(tile)).width).toBeGreaterThan(1.5 * start.width);
   });

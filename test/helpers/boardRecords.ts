@@ -1,7 +1,7 @@
 import { visionBoardSchema } from "@/domain/boards/visionBoard";
 
 /** Each item is a partial tile. Ids are "tile-0", "tile-1" and so on, back to front. */
-export function createTileRecords(items) {
+function createTileRecords(items) {
   return items.map((item, index) => ({
     id: `tile-${index}`,
     kind: item.imagePath ? "image" : "text",

@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 
+import GlyphIcon from "@/components/icons/GlyphIcon";
 import AppText from "@/components/ui/AppText";
 import LabeledSection from "@/components/ui/LabeledSection";
 import Swatch from "@/components/ui/Swatch";
 import { SPACING } from "@/constants/spacing";
-import { GLYPH_VIEW_BOX_SIZE, WIDGET_GLYPHS } from "@/constants/widgetGlyphs";
-import { useTheme } from "@/contexts/ThemeContext";
+import { WIDGET_GLYPHS } from "@/constants/widgetGlyphs";
 import { findGlyphPath } from "@/domain/widgets/widgetLayers";
 import { isHomeKind } from "@/domain/widgets/widgetSlots";
 
@@ -17,7 +16,6 @@ const COLUMN_COUNT = 6;
 const GLYPH_SIZE = 28;
 
 export default function GlyphPanel({ config, width, onChange }: PanelProps): ReactElement {
-  const { colors } = useTheme();
   const tileSize = Math.floor((width + SPACING.sm) / COLUMN_COUNT);
   const tileStyle = { width: tileSize, height: tileSize };
   const hasNoGlyph = findGlyphPath(config.glyph) === null;
@@ -36,7 +34,7 @@ export default function GlyphPanel({ config, width, onChange }: PanelProps): Rea
             None
           </AppText>
         </Swatch>
-        {WIDGET_GLYPHS.map(({ id, name, path }) => (
+        {WIDGET_GLYPHS.map(({ id, name }) => (
           <Swatch
             key={id}
             label={name}
@@ -45,20 +43,7 @@ export default function GlyphPanel({ config, width, onChange }: PanelProps): Rea
             onPress={() => onChange({ glyph: id })}
             style={tileStyle}
           >
-            <Svg
-              width={GLYPH_SIZE}
-              height={GLYPH_SIZE}
-              viewBox={`0 0 ${GLYPH_VIEW_BOX_SIZE} ${GLYPH_VIEW_BOX_SIZE}`}
-            >
-              <Path
-                d={path}
-                fill="none"
-                stroke={colors.primaryColor}
-                strokeWidth={1.3}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-              />
-            </Svg>
+            <GlyphIcon glyphId={id} size={GLYPH_SIZE} />
           </Swatch>
         ))}
       </View>

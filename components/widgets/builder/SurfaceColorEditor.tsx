@@ -80,6 +80,7 @@ export default function SurfaceColorEditor({
         {colors.length > 1 && (
           <Button
             label="Remove color"
+            icon="trash-outline"
             variant="quiet"
             isCompact
             onPress={() => deleteColor(editedIndex)}

@@ -11,6 +11,7 @@ import { selectPage, shuffleItems } from "@/domain/cloud/cloudOrder";
 import type { CloudSettings } from "@/domain/cloud/cloudSettings";
 import { getDefaultTextColor } from "@/domain/cloud/cloudSky";
 import type { Affirmation } from "@/domain/collection/affirmation";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { CloudAnimation } from "@/hooks/useCloudAnimation";
 import { useElementSize } from "@/hooks/useElementSize";
 import { formatCount, formatNumber } from "@/utils/text";
@@ -47,6 +48,7 @@ export default function CloudScene({
   const countLabel = hasMore
     ? `${phrases.length} of ${formatNumber(affirmations.length)} · shuffle for more`
     : formatCount(affirmations.length, "affirmation");
+  useAnnouncement(startIndex > 0 ? countLabel : null);
   const textProps = {
     maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE,
     style: { color: getDefaultTextColor(settings.theme) },

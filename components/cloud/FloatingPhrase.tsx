@@ -89,6 +89,7 @@ export default function FloatingPhrase({
           aria-selected={isHighlighted}
           accessibilityHint="Opens it as a card"
           accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityTap={() => onExpand()}
           onAccessibilityAction={handleAccessibilityAction}
           style={[styles.pill, isHighlighted && styles.highlighted]}
         >

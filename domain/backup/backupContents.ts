@@ -20,7 +20,7 @@ export function getPhotoNames({
 }
 
 /** A section that `data` does not have counts as 0. */
-export function countContents(data: Partial<UserData>): ContentCounts {
+function countContents(data: Partial<UserData>): ContentCounts {
   return {
     affirmations: data.affirmations?.length ?? 0,
     categories: data.categories?.length ?? 0,

@@ -113,7 +113,7 @@ export function createTask(onProgress = () => {}) {
   return { signal: controller.signal, onProgress: (value) => onProgress(value, controller) };
 }
 
-export function addPhotos(services, photos) {
+function addPhotos(services, photos) {
   for (const [name, bytes] of Object.entries(photos)) {
     services.fileStorage.files.set(`photos/${name}`, bytes);
   }

@@ -63,7 +63,7 @@ export function createWidgetSlice({ services, getState, setState }: SliceContext
       const snapshotJson = serializeSnapshot();
       // iOS allows only about 40 to 70 widget reloads a day.
       if (isForced || snapshotJson !== writtenJson) {
-        setState({ isSyncingWidgets: true });
+        setState({ isSyncingWidgets: true, widgetSyncErrorCode: null });
         writtenJson = null;
         await services.widgetBridge.writeSnapshot(snapshotJson);
         writtenJson = snapshotJson;

@@ -20,9 +20,15 @@ export function isContactSheetRequested(): boolean {
   return new URLSearchParams(window.location.search).has("contactSheet");
 }
 
-/** A multiline input grows with its text on a phone, and in a browser only with this rule. */
+/**
+ * Two behaviors of a phone that a browser lacks: a multiline input grows with its text, and a
+ * covered screen keeps its layout. Without a layout, a FlashList renders every row.
+ */
 export function applyBrowserStyles(): void {
   const style = document.createElement("style");
-  style.textContent = "textarea { field-sizing: content; }";
+  style.textContent = `
+    textarea { field-sizing: content; }
+    #root [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
+  `;
   document.head.append(style);
 }

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 
 import { SIZES } from "@/constants/spacing";
 import type { BoardLayout } from "@/domain/boards/boardLayout";
@@ -64,8 +64,11 @@ export function useCanvasGestures({
     minTouchSize: SIZES.touchTarget / scale,
   };
 
+  // Queued behind the worklets that receive the saved tiles, or the old bounds would show again.
   useEffect(() => {
-    if (!activeTarget.get()) draft.set(null);
+    scheduleOnUI(() => {
+      if (!activeTarget.get()) draft.set(null);
+    });
   }, [tiles, activeTarget, draft]);
 
   const saveDraft = (tileId: string, bounds: TileBounds): void => {

@@ -80,6 +80,24 @@ test("a tile dragged past the edge keeps its center on the board", async ({ page
   expect(y).toBeLessThan(board.y + board.height);
 });
 
+test("a resized tile never returns to its old size while it is saved", async ({ page }) => {
+  await openBoard(page, "Home");
+  const tile = getTile(page, "Photo 1");
+  await tile.click();
+  await tile.evaluate((element) => {
+    window.tileWidths = [];
+    const recordWidth = () =>
+      window.tileWidths.push(Math.round(element.getBoundingClientRect().width));
+    new MutationObserver(recordWidth).observe(element, { attributes: true });
+  });
+  await dragBy(page, page.getByTestId("resize-handle"), 55, 75);
+  await waitForSave(page);
+  await pressButton(page, "Done");
+  const widths = await page.evaluate(() => window.tileWidths);
+  expect(new Set(widths).size).toBeGreaterThan(1);
+  expect(widths).toEqual([...widths].sort((first, second) => first - second));
+});
+
 test("a second pointer tap on a text tile opens its text", async ({ page }) => {
   await openBoard(page, "This year");
   await getTile(page, "steady").click();

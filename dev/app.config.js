@@ -5,4 +5,5 @@ module.exports = {
   ...JSON.parse(JSON.stringify(releaseConfig).replaceAll("./assets/", "../assets/")),
   platforms: [...releaseConfig.platforms, "web"],
   plugins: [],
+  web: { favicon: "../assets/images/icon.png" },
 };

@@ -47,7 +47,7 @@ for (const data of ["sample", "large"]) {
       );
     }
     await measureButton("Widget sync", "Sync now", "Synced just now");
-    await measureButton("Builder, first render", "Design Medium", "Widget builder");
+    await measureButton("Builder, first render", "Design Medium", "Full color");
     await pressButton(page, "Back");
 
     await openTab(page, "Journal");

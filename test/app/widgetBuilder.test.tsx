@@ -216,3 +216,11 @@ test("a lapse locks the open Builder", async () => {
   await setOwnedPlan(services, "none");
   expect(screen.getByText("The builder is part of Premium")).toBeOnTheScreen();
 });
+
+test("no View has a string child, which a phone cannot render", async () => {
+  await openBuilder("Small");
+  const stringChildren = screen.UNSAFE_root.findAllByType("View")
+    .flatMap((view) => view.children)
+    .filter((child) => typeof child === "string");
+  expect(stringChildren).toEqual([]);
+});

@@ -66,7 +66,6 @@ export default function BuilderMenu({ slotId, drafts }: Props): ReactElement {
   return (
     <>
       <View style={styles.button}>
-        {" "}
         <IconButton
           icon="ellipsis-horizontal"
           label="More design actions"

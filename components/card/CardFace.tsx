@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
 
@@ -30,7 +30,9 @@ export default function CardFace({
   const { cardColor } = appearance;
   const color = getReadableTextColor([cardColor]);
   const outlineColor = mixColors(cardColor, WHITE, 0.14);
-  const { width, height, horizontalPadding, fontSize, lineHeight } = layout;
+  const { width, height, horizontalPadding, fontSize, lineHeight, textWidth } = layout;
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = Math.floor(contentHeight) > height - 2 * CARD_LABEL_HEIGHT;
   const labelProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE };
   const padding = { paddingHorizontal: horizontalPadding };
   return (
@@ -43,6 +45,7 @@ export default function CardFace({
       <ScrollView
         key={text}
         persistentScrollbar
+        onContentSizeChange={(_width, nextHeight) => setContentHeight(nextHeight)}
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.textArea, padding]}
       >
@@ -52,7 +55,13 @@ export default function CardFace({
           allowFontScaling={false}
           style={[
             styles.text,
-            { color, fontSize, lineHeight, fontFamily: FONT_FAMILIES[appearance.font] },
+            {
+              width: textWidth,
+              color,
+              fontSize,
+              lineHeight,
+              fontFamily: FONT_FAMILIES[appearance.font],
+            },
           ]}
         >
           {text}
@@ -61,7 +70,7 @@ export default function CardFace({
       </ScrollView>
       <View style={[styles.labelStrip, padding]}>
         <AppText {...labelProps} variant="caption" isCentered style={{ color }}>
-          {layout.isScrollable ? "Scroll to read it all" : caption}
+          {isScrollable ? "Scroll to read it all" : caption}
         </AppText>
       </View>
     </View>
@@ -77,5 +86,5 @@ const styles = StyleSheet.create({
   },
   labelStrip: { height: CARD_LABEL_HEIGHT, justifyContent: "center" },
   textArea: { flexGrow: 1 },
-  text: { textAlign: "center" },
+  text: { alignSelf: "center", textAlign: "center" },
 });

@@ -12,10 +12,7 @@ export default function EmptyCard({ children }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.card, { backgroundColor: colors.raisedBackground }]}>
-      <EmptyState
-        title="Your collection is empty"
-        message="Add one sentence you need to hear, and it becomes today’s card."
-      >
+      <EmptyState title="Your collection is empty" message="One sentence is enough to begin.">
         {children}
       </EmptyState>
     </View>

@@ -31,13 +31,15 @@ export default function StorageAlerts(): ReactElement | null {
     <View style={[styles.alerts, { paddingBottom: insets.bottom + SPACING.sm }]}>
       {hasWriteError ? (
         <Notice
+          isPinned
           tone="error"
           title="Your changes aren’t saved yet"
-          message="They stay here while Mornleaf is open. Your phone may be out of space."
+          message="Keep Mornleaf open, and free up some space."
           action={{ label: "Retry", onPress: flushChanges }}
         />
       ) : (
         <Notice
+          isPinned
           tone="warning"
           title={`${formatCount(quarantinedCount, "saved item")} couldn’t be read`}
           message="The damaged data was set aside, not deleted. Everything else is here."

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { ColorToken } from "@/constants/colors";
 import { RADII, SIZES, SPACING } from "@/constants/spacing";
+import { MAX_CHROME_FONT_SCALE, MAX_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
@@ -24,6 +25,8 @@ type Props = {
   tone?: keyof typeof TONES;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
+  /** For a notice that does not scroll: its text grows less, and its action is beside it. */
+  isPinned?: boolean;
 };
 
 export default function Notice({
@@ -32,24 +35,38 @@ export default function Notice({
   tone = "info",
   action,
   onDismiss,
+  isPinned = false,
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { icon, background, content } = TONES[tone];
   useAnnouncement([title, message].filter(Boolean).join(". "));
+  const textProps = {
+    color: content,
+    maxFontSizeMultiplier: isPinned ? MAX_CHROME_FONT_SCALE : MAX_FONT_SCALE,
+  };
+  const button = action && (
+    <Button
+      {...action}
+      variant="raised"
+      isCompact
+      style={isPinned ? styles.sideAction : styles.action}
+    />
+  );
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={20} color={content} />
       <View style={styles.body}>
         {title ? (
-          <AppText variant="detailStrong" color={content}>
+          <AppText variant="detailStrong" {...textProps}>
             {title}
           </AppText>
         ) : null}
-        <AppText role={tone === "error" ? "alert" : undefined} variant="detail" color={content}>
+        <AppText role={tone === "error" ? "alert" : undefined} variant="detail" {...textProps}>
           {message}
         </AppText>
-        {action && <Button {...action} variant="raised" isCompact style={styles.action} />}
+        {!isPinned && button}
       </View>
+      {isPinned && button}
       {onDismiss && (
         <View style={styles.dismiss}>
           <IconButton icon="close" label="Dismiss" color={content} onPress={onDismiss} />
@@ -70,5 +87,6 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1 },
   action: { alignSelf: "flex-start", marginTop: SPACING.sm },
+  sideAction: { alignSelf: "center" },
   dismiss: { margin: -SPACING.md, marginLeft: 0 },
 });

@@ -27,3 +27,17 @@ test("the card style persists after a reload", async ({ page }) => {
   await pressButton(page, "Customize");
   await expect(getControl(page, "radio", "Night")).toBeChecked();
 });
+
+test("a 280-character text scrolls to its end on a card that cannot hold it", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { data: "extreme" });
+  await pressButton(page, /Today’s card/);
+  await expect(page.getByText("Scroll to read it all")).toBeVisible();
+  const text = page.getByText(/^When the day asks/);
+  await text.locator("../..").hover();
+  await page.mouse.wheel(0, 1000);
+  const { y: captionTop } = await page.getByText("Scroll to read it all").boundingBox();
+  await expect
+    .poll(() => text.evaluate((element) => element.getBoundingClientRect().bottom))
+    .toBeLessThan(captionTop);
+});

@@ -1,5 +1,8 @@
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
+/** `normalize` is slow on Android, and Latin text without combining marks is already in NFC. */
+const MAY_NEED_NORMALIZATION = /[^\0-\u02FF\u2010-\u2027]/;
+
 export function getUtf8Size(text: string): number {
   return new TextEncoder().encode(text).length;
 }
@@ -11,7 +14,7 @@ export function exceedsUtf8Limit(text: string, maxBytes: number): boolean {
 
 /** Two texts are identical when their identity keys are equal. */
 export function getIdentityKey(text: string): string {
-  return text.normalize("NFC").trim();
+  return (MAY_NEED_NORMALIZATION.test(text) ? text.normalize("NFC") : text).trim();
 }
 
 export function formatNumber(value: number): string {

@@ -1,3 +1,4 @@
+import { generateJournalEntries } from "@/dev/sampleData/sampleJournal";
 import { DEFAULT_APP_DATA } from "@/domain/appData";
 import { DEFAULT_CARD_STYLE } from "@/domain/card/cardStyle";
 import { createAppStore } from "@/state/appStore";
@@ -121,6 +122,15 @@ describe("reads", () => {
     services.keyValueStorage.keyScanCount = 0;
     await createAppStore(services).getState().loadStartupSections();
     expect(services.keyValueStorage.keyScanCount).toBe(0);
+  });
+
+  test("the startup load reads no journal or board key", async () => {
+    const services = await createServicesWithData({
+      journalEntries: generateJournalEntries(10, new Date()),
+    });
+    services.keyValueStorage.readKeys.length = 0;
+    await createAppStore(services).getState().loadStartupSections();
+    expect(services.keyValueStorage.readKeys.join()).not.toMatch(/journal|visionBoards/);
   });
 
   test("a failed read affects only its own section", async () => {

@@ -32,7 +32,7 @@ export default function CardShortcut({ isDailyCard }: Props): ReactElement {
       {isCollectionSmall && (
         <Button
           label="Starter packs"
-          icon="sparkles-outline"
+          icon={isDailyCard ? "sparkles-outline" : undefined}
           variant="raised"
           isCompact
           onPress={() => navigation.navigate("StarterPacks")}

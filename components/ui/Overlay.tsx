@@ -1,5 +1,6 @@
+import { NavigationContext } from "@react-navigation/native";
 import { Portal } from "@rn-primitives/portal";
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useId } from "react";
+import { type ReactElement, type ReactNode, use, useEffect, useEffectEvent, useId } from "react";
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
@@ -29,6 +30,7 @@ export default function Overlay({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
   const overlayId = useId();
   const registerOverlay = useAppStore((state) => state.registerOverlay);
   const isTopOverlay = useAppStore((state) => state.overlayIds.at(-1) === overlayId);
@@ -39,6 +41,9 @@ export default function Overlay({
     Keyboard.dismiss();
     return registerOverlay(overlayId);
   }, [overlayId, registerOverlay]);
+
+  // A widget tap can switch tabs under an open sheet.
+  useEffect(() => navigation?.addListener("blur", () => requestClose()), [navigation]);
 
   useEffect(() => {
     if (!isTopOverlay) return;

@@ -61,3 +61,34 @@ test("storage failures", async ({ page }) => {
   await getControl(page, "button", "Retry").waitFor();
   await captureScreen(page, "storage-read-failed");
 });
+
+test("today with a small collection", async ({ page }) => {
+  await openApp(page, { data: "empty" });
+  await pressButton(page, "Add an affirmation");
+  await getControl(page, "textbox", "Affirmation").fill("I am calm");
+  await pressButton(page, "Save and add another");
+  await getControl(page, "textbox", "Affirmation").fill("I trust my pace");
+  await pressButton(page, "Save");
+  await pressButton(page, /Today’s card/);
+  await captureScreen(page, "today-small-collection");
+});
+
+test("a quarantined record", async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(async () => {
+    const request = indexedDB.open("mornleaf-values");
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    const transaction = request.result.transaction("values", "readwrite");
+    transaction.objectStore("values").put("[{}]", "mornleaf:v1:generation:1:cardStyle:value");
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
+  });
+  await page.reload();
+  await page.getByText("couldn’t be read").waitFor();
+  await captureScreen(page, "storage-quarantine");
+});
+
+test("the error boundary", async ({ page }) => {
+  await page.addInitScript(() => delete Intl.DateTimeFormat.prototype.format);
+  await openApp(page);
+  await captureScreen(page, "error-boundary");
+});

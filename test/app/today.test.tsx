@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 
 import { swipeCard, tapCard } from "@/test/helpers/cardGestures";
-import { createAffirmations } from "@/test/helpers/records";
+import { createAffirmations, createNumberedAffirmations } from "@/test/helpers/records";
 import {
   flushEffects,
   pressButton,
@@ -74,6 +75,14 @@ describe("card", () => {
     expect(screen.getByText("Today’s card · 1 of 3")).toBeOnTheScreen();
   });
 
+  test.each([
+    [4, true],
+    [5, false],
+  ])("with %d affirmations, offering starter packs is %s", async (affirmationCount, isOffered) => {
+    await renderAppWithData({ affirmations: createNumberedAffirmations(affirmationCount) });
+    expect(screen.queryByRole("button", { name: "Starter packs" }) !== null).toBe(isOffered);
+  });
+
   test("stores a favorite", async () => {
     const services = await renderAppWithData({ affirmations });
     await pressButton("Add to favorites");
@@ -138,6 +147,14 @@ describe("Customize", () => {
     await pressControl("radio", "Your photo");
     expect(screen.getByText(/couldn’t be copied/)).toBeOnTheScreen();
     expect(screen.getByRole("radio", { name: "Dawn" })).toBeChecked();
+  });
+
+  test("closes on the Android back key", async () => {
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    await openCustomize();
+    const [, handleBackPress] = addListener.mock.lastCall;
+    act(() => void handleBackPress());
+    expect(screen.queryByRole("button", { name: "Done" })).toBeNull();
   });
 
   test("restores the default background on Reset", async () => {

@@ -39,6 +39,20 @@ test("a warm start shows the linked affirmation from a pushed screen", async () 
   expect(screen.getByRole("button", { name: "One, 1 of 3" })).toBeOnTheScreen();
 });
 
+test("a warm start closes the sheet of another tab", async () => {
+  await renderAppWithData({ affirmations });
+  await openTab("Collection");
+  await pressButton("Collection menu");
+  await openUrl("mornleaf://affirmation/affirmation-0");
+  expect(screen.getByRole("button", { name: "One, 1 of 3" })).toBeOnTheScreen();
+});
+
+test("a premium link opens the Paywall", async () => {
+  await renderAppWithData({ affirmations });
+  await openUrl("mornleaf://premium");
+  expect(screen.getByText("Mornleaf Premium")).toBeOnTheScreen();
+});
+
 test("a deleted id shows the daily card", async () => {
   await renderAppWithData({ affirmations });
   await tapCard();

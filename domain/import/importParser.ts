@@ -10,18 +10,14 @@ import {
   normalizeLines,
   sanitizeText,
 } from "./importRows";
-import { isHeadingLine, parseLine, removeEnclosingQuotes } from "./lineSyntax";
+import { isHeadingLine, parseLine, removeEnclosingQuotes, unquotePastedCells } from "./lineSyntax";
+import { findColumns, type TableColumns } from "./tableColumns";
+import { detectDelimiter, followsPunctuation, rejoinCells } from "./tableDelimiter";
+import { findHeaderIndex, MAX_HEADER_RECORD_COUNT } from "./tableHeader";
 import { MAX_COLUMN_COUNT, readRecords } from "./tableRecords";
-import {
-  detectDelimiter,
-  findColumns,
-  findHeaderIndex,
-  MAX_HEADER_RECORD_COUNT,
-  type TableColumns,
-} from "./tableStructure";
 
 /** Excel's optional first line, which names the delimiter. */
-const DELIMITER_DIRECTIVE = /^sep=[,;\t](?=\n)/i;
+const DELIMITER_DIRECTIVE = /^"?sep=([,;\t|])"? *(?=\n)/i;
 
 export interface ParsedImport extends LimitedRows {
   /** The lines after the first `MAX_IMPORT_ROW_COUNT` rows. */
@@ -37,7 +33,7 @@ export interface ParsedImport extends LimitedRows {
 function readCell(cell = ""): string {
   const text = sanitizeText(cell);
   // A space before the opening quote hides a quoted cell from the CSV parser.
-  return cell.startsWith(' "') ? removeEnclosingQuotes(text) : text;
+  return /^ +"/.test(cell) ? removeEnclosingQuotes(text) : text;
 }
 
 /** Cells beyond the header's length come from unquoted punctuation, and rejoin the text cell. */
@@ -45,7 +41,9 @@ function readRow(record: readonly string[], columns: TableColumns, delimiter: st
   const { textIndex, categoryIndex, headerLength } = columns;
   let textEndIndex = textIndex + 1;
   const maxEndIndex = textEndIndex + record.length - (headerLength ?? record.length);
-  while (textEndIndex < maxEndIndex && record[textEndIndex]?.startsWith(" ")) textEndIndex += 1;
+  while (textEndIndex < maxEndIndex && followsPunctuation(record, textEndIndex, delimiter)) {
+    textEndIndex += 1;
+  }
   const categoryOffset = categoryIndex > textIndex ? textEndIndex - textIndex - 1 : 0;
   return {
     text: readCell(record.slice(textIndex, textEndIndex).join(delimiter)),
@@ -55,12 +53,14 @@ function readRow(record: readonly string[], columns: TableColumns, delimiter: st
 
 /** Reads a comma, semicolon or tab separated table with a text and an optional category column. */
 export function parseImportTable(text: string): ParsedImport {
-  const tableText = normalizeLines(text)
-    .replace(/^\uFEFF+/, "")
-    .replace(DELIMITER_DIRECTIVE, "");
-  const delimiter = detectDelimiter(tableText);
+  const fileText = normalizeLines(text).replace(/^\uFEFF+/, "");
+  const tableText = fileText.replace(DELIMITER_DIRECTIVE, "");
+  const delimiter = DELIMITER_DIRECTIVE.exec(fileText)?.[1] ?? detectDelimiter(tableText);
   const maxRecordCount = MAX_HEADER_RECORD_COUNT + MAX_IMPORT_ROW_COUNT;
-  const { records, endOffset, hasQuoteError } = readRecords(tableText, delimiter, maxRecordCount);
+  const table = readRecords(tableText, delimiter, maxRecordCount);
+  const { endOffset, hasQuoteError } = table;
+  const hasHeader = findHeaderIndex(table.records) >= 0;
+  const records = hasHeader ? table.records : rejoinCells(table.records, delimiter);
   const columns = findColumns(records);
   const rows = records
     .slice(columns.firstDataIndex)
@@ -77,12 +77,17 @@ export function parseImportTable(text: string): ParsedImport {
   };
 }
 
+/** True when the first line that has a tab, below any title lines, names the columns. */
+function hasPastedHeader(text: string): boolean {
+  const lines = text.split("\n", MAX_HEADER_RECORD_COUNT);
+  const firstRow = lines.find((line) => line.trim().includes("\t")) ?? "";
+  return findHeaderIndex([firstRow.split("\t", MAX_COLUMN_COUNT)]) === 0;
+}
+
 /** Reads one affirmation per line. Cells pasted with their header row are read as a table. */
 export function parseImportLines(text: string): ParsedImport {
-  const normalizedText = normalizeLines(text);
-  const [firstMatch] = matchContentLines(normalizedText);
-  const firstCells = firstMatch?.[0].split("\t", MAX_COLUMN_COUNT) ?? [];
-  if (findHeaderIndex([firstCells]) === 0) return parseImportTable(text);
+  const normalizedText = unquotePastedCells(normalizeLines(text));
+  if (hasPastedHeader(normalizedText)) return parseImportTable(text);
 
   const rows: ImportRow[] = [];
   let droppedLineCount = 0;

@@ -3,6 +3,7 @@ import {
   MAX_AFFIRMATION_LENGTH,
   MAX_CATEGORY_NAME_LENGTH,
 } from "@/constants/limits";
+import { UNCATEGORIZED_LABEL } from "@/domain/collection/category";
 import { splitGraphemes, truncateGraphemes } from "@/utils/graphemes";
 import { exceedsUtf8Limit, getUtf8Size } from "@/utils/text";
 
@@ -18,8 +19,12 @@ export interface ImportRow {
 const INVALID_CHARACTERS =
   /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0-\x08\x0B-\x1F\x7F-\x9F\uFEFF\uD800-\uDFFF]/g;
 
+/** Whitespace, and the zero-width and direction characters that chat apps put around text. */
+export const BLANK_CHARACTERS = "\\s\\u200B\\u200E\\u200F\\u202A-\\u202E\\u2060\\u2066-\\u2069";
+const TRIMMED_TEXT = new RegExp(`[^${BLANK_CHARACTERS}](?:[^]*[^${BLANK_CHARACTERS}])?`);
+
 /** Matches unless the text is only whitespace, invisible characters, separators or a rule. */
-const CONTENT_PATTERN = /[^\s\0-\x1F\u200B-\u200F\u2060,;"*_=–—-]/;
+const CONTENT_PATTERN = new RegExp(`[^${BLANK_CHARACTERS}\\0-\\x1F\\u200C\\u200D,;"*_=–—-]`);
 
 export function hasContent(text: string): boolean {
   return CONTENT_PATTERN.test(text);
@@ -31,7 +36,7 @@ export function normalizeLines(text: string): string {
 }
 
 export function sanitizeText(text: string): string {
-  return text.replace(INVALID_CHARACTERS, "$1").trim();
+  return TRIMMED_TEXT.exec(text.replace(INVALID_CHARACTERS, "$1"))?.[0] ?? "";
 }
 
 /** Matches each line that has content. Line breaks must be "\n". */
@@ -75,7 +80,8 @@ export function limitRows(rows: readonly ImportRow[]): LimitedRows {
     const categoryName = truncateField(fullName, MAX_CATEGORY_NAME_LENGTH);
     if (text !== row.text) result.truncatedLineCount += 1;
     if (categoryName !== fullName) result.truncatedCategoryCount += 1;
-    if (text !== "") result.rows.push({ text, categoryName: categoryName || null });
+    const hasCategory = categoryName !== "" && categoryName !== UNCATEGORIZED_LABEL;
+    if (text !== "") result.rows.push({ text, categoryName: hasCategory ? categoryName : null });
   }
   return result;
 }

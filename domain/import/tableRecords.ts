@@ -1,10 +1,13 @@
 import Papa from "papaparse";
 
 import { hasContent } from "./importRows";
+import { removeEnclosingQuotes } from "./lineSyntax";
 
 /** These bound the work on a spreadsheet export that is padded with empty cells. */
 export const MAX_COLUMN_COUNT = 100;
 const MAX_EMPTY_RECORD_COUNT = 20_000;
+/** `normalizeLines` removes this character, so as a quote character it disables quoting. */
+const ABSENT_CHARACTER = "\r";
 
 export interface TableRecords {
   /** The cells of each record that has content, untrimmed. */
@@ -15,12 +18,16 @@ export interface TableRecords {
   hasQuoteError: boolean;
 }
 
-/** Reads up to `maxRecordCount` records of `text`, whose line breaks must be "\n". */
-export function readRecords(text: string, delimiter: string, maxRecordCount: number): TableRecords {
+function parseRecords(
+  text: string,
+  { delimiter, quoteChar }: Pick<Papa.ParseConfig, "delimiter" | "quoteChar">,
+  maxRecordCount: number,
+): TableRecords {
   const table: TableRecords = { records: [], endOffset: 0, hasQuoteError: false };
   let emptyRecordCount = 0;
   Papa.parse<string[]>(text, {
     delimiter,
+    quoteChar,
     newline: "\n",
     // Fast mode splits the whole text before the first step.
     fastMode: false,
@@ -36,4 +43,21 @@ export function readRecords(text: string, delimiter: string, maxRecordCount: num
     },
   });
   return table;
+}
+
+/** False for a part of a quoted cell, and for a cell with an escaped quotation mark. */
+function isLiteralCell(cell: string): boolean {
+  return cell.split('"').length % 2 === 1 && !cell.includes('""');
+}
+
+/**
+ * Reads up to `maxRecordCount` records of `text`, the result of `normalizeLines`. A table that
+ * does not escape its quotation marks is read literally, unless that would split a quotation.
+ */
+export function readRecords(text: string, delimiter: string, maxRecordCount: number): TableRecords {
+  const table = parseRecords(text, { delimiter, quoteChar: '"' }, maxRecordCount);
+  if (!table.hasQuoteError) return table;
+  const literal = parseRecords(text, { delimiter, quoteChar: ABSENT_CHARACTER }, maxRecordCount);
+  if (!literal.records.flat().every(isLiteralCell)) return table;
+  return { ...literal, records: literal.records.map((cells) => cells.map(removeEnclosingQuotes)) };
 }

@@ -20,7 +20,7 @@ test("import", async ({ page }) => {
   ]);
   await captureScreen(page, "import-preview");
   await pressButton(page, "Cancel");
-  await chooseImportFile(page, "list.csv", "I breathe, I rest\nI pause, I listen");
+  await chooseImportFile(page, "list.csv", "I let the day go,Sleep\nI do one thing,Work");
   await captureScreen(page, "import-preview-table");
   await pressButton(page, "Cancel");
   await previewLines(page, ["I am enough", "Breathe"]);

@@ -41,6 +41,31 @@ describe("parseImportLines", () => {
       "1) One\n(2) Two\n3.Three\n* [x] Four\n☐ Five\n– Six\n> Seven\n-Eight",
       ["One", "Two", "Three", "Four", "Five", "Six", "Seven", "Eight"],
     ],
+    [
+      "removes Word's outline numbers and symbol-font bullets",
+      "a.\tOne\nii.\tTwo\n1.2.\tThree\n\uF0A7\tFour\n§\tFive\nB.\tSix",
+      ["One", "Two", "Three", "Four", "Five", "Six"],
+    ],
+    [
+      "removes the bullets of Google Docs",
+      "➢ One\n◆ Two\n★ Three\n❏ Four\n➔ Five\nb) Six",
+      ["One", "Two", "Three", "Four", "Five", "Six"],
+    ],
+    [
+      "removes the invisible characters of a WhatsApp list",
+      "•\u2060  \u2060One\n\u20602.\u2060 \u2060Two\n\u200E- Three\u200E",
+      ["One", "Two", "Three"],
+    ],
+    ["removes numbers of other scripts", "１．一\n2、二\n٣. ثلاثة", ["一", "二", "ثلاثة"]],
+    ["removes a bullet but not the number after it", "- 5 deep breaths", ["5 deep breaths"]],
+    ["removes a curly and a straight enclosing quote", '“I rest"', ["I rest"]],
+    ["joins a pasted cell of two lines", '"I pause\nI go"\tWork', [["I pause I go", "Work"]]],
+    ["unescapes the quotes of a pasted cell", '"I say ""yes"""\tJoy', [['I say "yes"', "Joy"]]],
+    [
+      "reads pasted cells under a title and a header",
+      "My list\nText\tCategory\nI rest\tSleep",
+      [["I rest", "Sleep"]],
+    ],
     ["removes a marker before a tab", "•\tOne\n2.\tTwo\n3\tThree", ["One", "Two", "Three"]],
     [
       "keeps text that only resembles a marker",
@@ -139,6 +164,53 @@ describe("parseImportTable", () => {
       "text,category\nI breathe, I rest,Sleep",
       [["I breathe, I rest", "Sleep"]],
     ],
+    ["splits only at the delimiter that Excel names", "sep=;\nI rest,gladly", ["I rest,gladly"]],
+    [
+      "keeps a comma that every line of one column has",
+      "I breathe, I rest\nI pause, I listen",
+      ["I breathe, I rest", "I pause, I listen"],
+    ],
+    ["keeps a thousands separator", "I have 1,000 reasons", ["I have 1,000 reasons"]],
+    [
+      "rejoins a thousands separator under a header",
+      "text,category\nI have 1,000 reasons,Joy",
+      [["I have 1,000 reasons", "Joy"]],
+    ],
+    [
+      "rejoins an unquoted comma without a header",
+      "I breathe, I rest,Sleep",
+      [["I breathe, I rest", "Sleep"]],
+    ],
+    ["reads a one-word category after a space", "I rest, Sleep", [["I rest", "Sleep"]]],
+    ["reads padded cells without a header", "I rest , Self care", [["I rest", "Self care"]]],
+    [
+      "reads quotation marks that are not escaped",
+      'text,category\n"Yes" is my "answer",Joy',
+      [['"Yes" is my "answer"', "Joy"]],
+    ],
+    ["reads a header in another language", "Texte;Catégorie\nJe dors;Nuit", [["Je dors", "Nuit"]]],
+    [
+      "reads a header with remarks",
+      "Affirmation (required),Category (optional)\nI rest,Sleep",
+      [["I rest", "Sleep"]],
+    ],
+    ["skips a header that names only the text", "Quote,Author\nI rest,Anon", ["I rest"]],
+    [
+      "prefers the columns named Text and Category",
+      "Content,Group,Text,Category\nx,y,I rest,Sleep",
+      [["I rest", "Sleep"]],
+    ],
+    [
+      "takes the longest column when the header does not name the text",
+      "Author,Words,Category\nMe,I rest,Sleep",
+      [["I rest", "Sleep"]],
+    ],
+    [
+      "reads a category named Affirmation as data",
+      "I am calm,Affirmation",
+      [["I am calm", "Affirmation"]],
+    ],
+    ["creates no category named Uncategorized", "I rest,Uncategorized", ["I rest"]],
     ["reads spaces after delimiters", 'text, category\nI rest, "Sleep"', [["I rest", "Sleep"]]],
   ])("%s", (_title, input, expectedRows) => {
     expect(parseImportTable(input).rows).toEqual(createRows(expectedRows));

@@ -8,7 +8,7 @@ import { journalDraftSchema } from "@/domain/journal/journalDraft";
 import { compareJournalEntries, journalEntrySchema } from "@/domain/journal/journalEntry";
 import { DEFAULT_PREFERENCES, preferencesSchema } from "@/domain/preferences/preferences";
 import { programProgressSchema } from "@/domain/programs/programProgress";
-import { savedPresetSchema } from "@/domain/widgets/savedPreset";
+import { comparePresets, savedPresetSchema } from "@/domain/widgets/savedPreset";
 import { widgetConfigSchema } from "@/domain/widgets/widgetConfig";
 
 import { defineListSection, defineSingletonSection, type Section } from "./section";
@@ -30,11 +30,7 @@ const SECTIONS: { [Name in SectionName]: Section<AppData[Name]> } = {
   cardStyle: defineSingletonSection(cardStyleSchema, DEFAULT_CARD_STYLE),
   cloudSettings: defineSingletonSection(cloudSettingsSchema, DEFAULT_CLOUD_SETTINGS),
   widgetConfigs: defineListSection(widgetConfigSchema, (config) => config.id),
-  widgetPresets: defineListSection(
-    savedPresetSchema,
-    (preset) => preset.id,
-    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
-  ),
+  widgetPresets: defineListSection(savedPresetSchema, (preset) => preset.id, comparePresets),
   journalEntries: defineListSection(journalEntrySchema, (entry) => entry.id, compareJournalEntries),
   journalDrafts: defineListSection(journalDraftSchema, (draft) => draft.id),
   programProgress: defineListSection(programProgressSchema, (progress) => progress.programId),

@@ -1,12 +1,12 @@
 import { compareVisionBoards } from "@/domain/boards/visionBoard";
 import { parseSourceKey } from "@/domain/collection/sourceFilter";
 import { compareJournalEntries } from "@/domain/journal/journalEntry";
+import { comparePresets } from "@/domain/widgets/savedPreset";
 
 import type { Backup } from "./backupFormat";
 import { matchCategories } from "./collectionMerge";
 import { reserveCopyId } from "./copyIds";
 import { createIdentityMap, remapCategories, remapSettings } from "./references";
-import { comparePresets } from "./settingsMerge";
 
 /** Larger sequence numbers could spread the affirmations over more chunks than an index holds. */
 const MAX_ORDER_VALUE = 1_000_000;

@@ -5,7 +5,7 @@ import {
   DEFAULT_CLOUD_SETTINGS,
 } from "@/domain/cloud/cloudSettings";
 import { type ProgramProgress, programProgressSchema } from "@/domain/programs/programProgress";
-import type { SavedPreset } from "@/domain/widgets/savedPreset";
+import { comparePresets, type SavedPreset } from "@/domain/widgets/savedPreset";
 import { isDefaultWidgetConfig, type WidgetConfig } from "@/domain/widgets/widgetConfig";
 
 import { indexById } from "./mergeTally";
@@ -40,10 +40,6 @@ export function mergeWidgetConfigs(
     if (!current || isDefaultWidgetConfig(current)) merged.set(config.id, config);
   }
   return [...merged.values()];
-}
-
-export function comparePresets(first: SavedPreset, second: SavedPreset): number {
-  return Date.parse(first.createdAt) - Date.parse(second.createdAt);
 }
 
 export function mergeWidgetPresets(

@@ -28,3 +28,8 @@ export const savedPresetSchema = z.object({
 });
 
 export type SavedPreset = z.infer<typeof savedPresetSchema>;
+
+/** Oldest first. */
+export function comparePresets(first: SavedPreset, second: SavedPreset): number {
+  return Date.parse(first.createdAt) - Date.parse(second.createdAt);
+}

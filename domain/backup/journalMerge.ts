@@ -1,5 +1,7 @@
+import { findEntry, isDraftObsolete, type JournalData } from "@/domain/journal/journalChanges";
 import type { JournalDraft } from "@/domain/journal/journalDraft";
 import { compareJournalEntries, type JournalEntry } from "@/domain/journal/journalEntry";
+import { trimJournalText } from "@/domain/journal/journalText";
 import { getIdentityKey } from "@/utils/text";
 
 import { getBaseId, reserveCopyId } from "./copyIds";
@@ -69,21 +71,45 @@ export function mergeJournalEntries(
   return { ...merged, records: [...merged.records].sort(compareJournalEntries) };
 }
 
+/** Makes `draft` that of a new entry, so that saving it cannot overwrite other text. */
+function detachDraft(draft: JournalDraft): JournalDraft {
+  return { ...draft, entryId: draft.id };
+}
+
+function containsDraft(entry: JournalEntry, draft: JournalDraft): boolean {
+  const { title } = trimJournalText(draft);
+  return supersedesVersion(entry, draft) && (title === null || title === entry.title);
+}
+
 /**
- * Skips a draft that was saved since the backup. A draft that is older than its entry in `entries`
- * is detached from it, so that saving the draft cannot overwrite the later text.
+ * Returns the pending drafts of one side. If the merged entry is not the version that a draft was
+ * started from, the draft is dropped when that entry contains it, and is detached otherwise.
  */
-export function mergeJournalDrafts(
-  local: readonly JournalDraft[],
-  incoming: readonly JournalDraft[],
-  entries: readonly JournalEntry[],
-): readonly JournalDraft[] {
-  const entriesById = indexById(entries);
-  const unsavedDrafts = incoming.flatMap((draft) => {
-    const entry = entriesById.get(draft.entryId);
-    if (entry?.savedDraftId === draft.id) return [];
-    if (!entry || !isNewer(entry, draft)) return draft;
-    return supersedesVersion(entry, draft) ? [] : { ...draft, entryId: draft.id };
+function rebaseDrafts(side: JournalData, mergedEntries: readonly JournalEntry[]): JournalDraft[] {
+  return side.journalDrafts.flatMap((draft) => {
+    if (isDraftObsolete(draft, side.journalEntries)) return [];
+    const baseEntry = findEntry(side.journalEntries, draft.entryId);
+    const entry = findEntry(mergedEntries, draft.entryId);
+    if (!entry || (entry.body === baseEntry?.body && entry.title === baseEntry.title)) return draft;
+    return containsDraft(entry, draft) ? [] : detachDraft(draft);
   });
-  return mergeWriting(local, unsavedDrafts, (draft, id) => ({ ...draft, id, entryId: id })).records;
+}
+
+/** Skips an incoming draft that was saved since the backup. No two drafts end up with one entry. */
+export function mergeJournalDrafts(
+  local: JournalData,
+  incoming: JournalData,
+  mergedEntries: readonly JournalEntry[],
+): readonly JournalDraft[] {
+  const localDrafts = rebaseDrafts(local, mergedEntries);
+  const journalDrafts = incoming.journalDrafts.filter(
+    (draft) => !isDraftObsolete(draft, mergedEntries),
+  );
+  const incomingDrafts = rebaseDrafts({ ...incoming, journalDrafts }, mergedEntries).map((draft) =>
+    localDrafts.some(({ id, entryId }) => entryId === draft.entryId && id !== draft.id)
+      ? detachDraft(draft)
+      : draft,
+  );
+  return mergeWriting(localDrafts, incomingDrafts, (draft, id) => detachDraft({ ...draft, id }))
+    .records;
 }

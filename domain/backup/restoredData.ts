@@ -33,7 +33,8 @@ export function mergeBackup(localData: UserData, backup: BackupSections): Restor
   const categories = appendCategories(localData.categories, additions);
   const local = remapSettings(localData, createIdentityMap(categories), affirmationIds);
   const incoming = remapSettings(backup, categoryIds, affirmationIds);
-  const entries = mergeJournalEntries(local.journalEntries, incoming.journalEntries ?? []);
+  const { journalEntries = [], journalDrafts = [] } = incoming;
+  const entries = mergeJournalEntries(local.journalEntries, journalEntries);
   const boards = mergeVisionBoards(local.visionBoards, incoming.visionBoards ?? []);
   return {
     data: {
@@ -47,11 +48,7 @@ export function mergeBackup(localData: UserData, backup: BackupSections): Restor
       widgetConfigs: mergeWidgetConfigs(local.widgetConfigs, incoming.widgetConfigs ?? []),
       widgetPresets: mergeWidgetPresets(local.widgetPresets, incoming.widgetPresets ?? []),
       journalEntries: entries.records,
-      journalDrafts: mergeJournalDrafts(
-        local.journalDrafts,
-        incoming.journalDrafts ?? [],
-        entries.records,
-      ),
+      journalDrafts: mergeJournalDrafts(local, { journalEntries, journalDrafts }, entries.records),
       programProgress: mergeProgramProgress(local.programProgress, incoming.programProgress ?? []),
       visionBoards: boards.records,
     },

@@ -26,7 +26,7 @@ export function hasUnsavedChanges(draft: JournalDraft, entry: JournalEntry | und
 }
 
 /** A draft outlives its Save when the process stops between the two writes, or in a backup. */
-function isDraftObsolete(draft: JournalDraft, entries: readonly JournalEntry[]): boolean {
+export function isDraftObsolete(draft: JournalDraft, entries: readonly JournalEntry[]): boolean {
   const entry = findEntry(entries, draft.entryId);
   if (entry?.savedDraftId !== draft.id) return false;
   return Date.parse(draft.updatedAt) <= Date.parse(entry.updatedAt);

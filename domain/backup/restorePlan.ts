@@ -43,12 +43,18 @@ function getRestoredPreferences(
   return { ...preferences, hasCompletedOnboarding: true, backedUpUntil };
 }
 
-/** Returns the data that restoring `backup` stores. Throws if a board could not be loaded again. */
+/**
+ * Returns the data that restoring `backup` stores. Throws if a staged photo has been removed, or
+ * if a board could not be loaded again.
+ */
 export function planRestore(
   localData: AppData,
   backup: BackupSections,
   { mode, now, stagedFileNames, storedPhotoNames }: RestoreOptions,
 ): { data: AppData; summary: RestoreSummary } {
+  if ([...stagedFileNames.values()].some((fileName) => !storedPhotoNames.has(fileName))) {
+    throw new Error("Invalid stagedFileNames: expected every file to be in storedPhotoNames");
+  }
   // A local placeholder gets its photo back if the backup has it.
   const recoveredFileNames = [...stagedFileNames].filter(([name]) => !storedPhotoNames.has(name));
   const local = renamePhotos(localData, new Map(recoveredFileNames));

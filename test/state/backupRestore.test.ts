@@ -72,6 +72,19 @@ describe("properties", () => {
     });
     await fc.assert(property);
   });
+
+  it("keeps the text of every draft in a draft or an entry after a merge", async () => {
+    const property = fc.asyncProperty(deviceArbitrary, deviceArbitrary, async (local, other) => {
+      const device = await launchDevice(local.data);
+      await restoreBytes(device, encodeBackup(other.data), "merge");
+      const { journalEntries, journalDrafts } = getContent(device);
+      const bodies = [...journalEntries, ...journalDrafts].map(({ body }) => body.normalize());
+      for (const { body } of [...local.data.journalDrafts, ...other.data.journalDrafts]) {
+        expect(bodies).toContainEqual(expect.stringContaining(body.normalize()));
+      }
+    });
+    await fc.assert(property);
+  });
 });
 
 describe.each(MODES)("an interrupted %s", (mode) => {
@@ -218,6 +231,15 @@ describe("photos", () => {
     const device = await launchDevice(createUserData());
     await restoreBytes(device, BACKUP_BYTES, "merge");
     expect(getTilePhoto(device)).toEqual([...PHOTOS["lake.jpg"]]);
+  });
+
+  it("changes nothing when the staged photos were discarded", async () => {
+    const device = await launchOldDevice();
+    const expectedContent = getContent(device);
+    const { stagedBackup } = await readBytes(device, BACKUP_BYTES);
+    device.store.getState().discardBackup(stagedBackup);
+    await device.store.getState().restoreBackup(stagedBackup, "replace");
+    expect(getContent(device)).toEqual(expectedContent);
   });
 
   it("keeps the photos when the backup is discarded while it is being stored", async () => {

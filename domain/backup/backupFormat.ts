@@ -90,7 +90,13 @@ export const SECTION_FORMATS: Record<BackupSectionName, SectionFormat> = {
     schema: convertThenValidate(z.looseObject({ background: photoNameSchema }), cardStyleSchema),
     idField: null,
   },
-  cloudSettings: { schema: cloudSettingsSchema, idField: null },
+  cloudSettings: {
+    schema: convertThenValidate(
+      z.looseObject({ theme: z.string().toLowerCase(), motion: z.string().toLowerCase() }),
+      cloudSettingsSchema,
+    ),
+    idField: null,
+  },
   widgetConfigs: {
     schema: convertThenValidate(widgetSlotSchema, widgetConfigSchema),
     idField: "id",

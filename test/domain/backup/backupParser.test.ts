@@ -80,6 +80,12 @@ describe("accepted files", () => {
     expect((await parseFields({ affirmations })).affirmations).toEqual(affirmations);
   });
 
+  it("accepts a cloud theme and motion in any letter case", async () => {
+    const cloudSettings = { ...DATA.cloudSettings, theme: "Mist", motion: "Swirl" };
+    const backup = await parseFields({ cloudSettings });
+    expect(backup.cloudSettings).toMatchObject({ theme: "mist", motion: "swirl" });
+  });
+
   it("ignores an entitlement and preferences", async () => {
     const fields = { entitlement: { status: "lifetime" }, preferences: { lastBackupAt: EARLIER } };
     expect(await parseFields(fields)).toEqual(await parseFields({}));

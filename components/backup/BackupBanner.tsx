@@ -29,7 +29,13 @@ export default function BackupBanner({ sceneryId, overline, title, detail }: Pro
             {overline}
           </AppText>
         ) : null}
-        <AppText role="heading" variant="heading" style={{ color }}>
+        <AppText
+          role="heading"
+          variant="heading"
+          lineBreakStrategyIOS="push-out"
+          textBreakStrategy="balanced"
+          style={[styles.title, { color }]}
+        >
           {title}
         </AppText>
         <AppText variant="detail" style={{ color }}>
@@ -62,6 +68,8 @@ export default function BackupBanner({ sceneryId, overline, title, detail }: Pro
 const styles = StyleSheet.create({
   banner: { overflow: "hidden", borderRadius: RADII.group },
   text: { gap: SPACING.xs, padding: SPACING.screen, paddingBottom: SPACING.xs },
+  // At this size, "42 affirmations, 5 categories" fits one line on the narrowest phone.
+  title: { fontSize: 20, lineHeight: 27 },
   // The overlap hides a seam between the two gradients at fractional pixel densities.
   band: { height: BAND_HEIGHT, marginTop: -1 },
   orb: {

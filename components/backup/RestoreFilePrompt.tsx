@@ -4,9 +4,11 @@ import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
 import type { BackupFault } from "@/domain/backup/backupFormat";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { describeFault } from "./backupMessages";
 
+const FAILURE_TITLE = "This backup can't be read";
 const OPEN_FAILURE_MESSAGE =
   "Your phone couldn’t open the file or has no room to unpack it. Check that it has finished downloading and that there is free space.";
 
@@ -18,6 +20,7 @@ type Props = {
 };
 
 export default function RestoreFilePrompt({ failure, isPicking, onPick }: Props): ReactElement {
+  useAnnouncement(failure && FAILURE_TITLE);
   if (!failure) {
     return (
       <EmptyState
@@ -31,7 +34,7 @@ export default function RestoreFilePrompt({ failure, isPicking, onPick }: Props)
   return (
     <EmptyState
       icon="alert-circle-outline"
-      title="This backup can't be read"
+      title={FAILURE_TITLE}
       message={failure === "openFailed" ? OPEN_FAILURE_MESSAGE : describeFault(failure)}
     >
       <Button label="Choose another file" isBusy={isPicking} onPress={onPick} />

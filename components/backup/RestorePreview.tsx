@@ -9,7 +9,11 @@ import Row from "@/components/ui/Row";
 import RowGroup from "@/components/ui/RowGroup";
 import { SPACING } from "@/constants/spacing";
 import { useAppStore } from "@/contexts/StoreContext";
-import { countBackupContents, countReplacedContents } from "@/domain/backup/backupContents";
+import {
+  countBackupContents,
+  countEntriesMissingFromBackup,
+  countReplacedContents,
+} from "@/domain/backup/backupContents";
 import type { Backup } from "@/domain/backup/backupFormat";
 import type { RestoreMode } from "@/domain/backup/restorePlan";
 import { useDateFormatter } from "@/hooks/useDateFormatter";
@@ -41,14 +45,16 @@ export default function RestorePreview({
   const requestConfirmation = useAppStore((state) => state.requestConfirmation);
   const isOnboarding = useAppStore((state) => !state.preferences.hasCompletedOnboarding);
   const replacedCounts = useAppStore(useShallow((state) => countReplacedContents(state, backup)));
+  const localEntries = useAppStore((state) => state.journalEntries);
   const counts = countBackupContents(backup);
   const isFreshInstall =
     isOnboarding && Object.values(replacedCounts).every((count) => count === 0);
 
   async function confirmReplace(): Promise<void> {
+    const missingEntryCount = countEntriesMissingFromBackup(localEntries, backup);
     const isConfirmed = await requestConfirmation({
       title: "Replace what’s on this phone?",
-      message: describeReplacement(replacedCounts, backup),
+      message: describeReplacement(replacedCounts, backup, missingEntryCount),
       confirmLabel: "Remove and replace",
       isDestructive: true,
     });

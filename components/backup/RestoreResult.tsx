@@ -8,6 +8,7 @@ import RowGroup from "@/components/ui/RowGroup";
 import { SPACING } from "@/constants/spacing";
 import type { TalliedSectionName } from "@/domain/backup/restoredData";
 import type { RestoreSummary } from "@/domain/backup/restorePlan";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { formatCount, formatNumber } from "@/utils/text";
 
 import BackupBanner from "./BackupBanner";
@@ -18,12 +19,14 @@ type Props = { summary: RestoreSummary; onDone: () => void };
 
 export default function RestoreResult({ summary, onDone }: Props): ReactElement {
   const { mode, tallies, conflictCount, addedPhotoCount, missingPhotoCount } = summary;
+  const title = mode === "merge" ? "Backup merged" : "Backup restored";
+  useAnnouncement(title);
   return (
     <>
       <View style={styles.contents}>
         <BackupBanner
           sceneryId="meadow"
-          title={mode === "merge" ? "Backup merged" : "Backup restored"}
+          title={title}
           detail="Premium isn’t part of a backup. It comes back through Restore purchases in Settings."
         />
         {conflictCount > 0 && (

@@ -22,26 +22,37 @@ function formatContent(counts: ContentCounts, name: keyof ContentCounts): string
   return formatCount(counts[name], ...CONTENT_NOUNS[name]);
 }
 
-/** Returns, for example, "42 affirmations, 5 categories", which wraps after its comma. */
+/** Returns, for example, "42 affirmations, 5 categories". */
 export function formatCollectionCounts(counts: ContentCounts): string {
-  const categories = formatContent(counts, "categories").replace(" ", NO_BREAK_SPACE);
-  return `${formatContent(counts, "affirmations")}, ${categories}`;
+  return `${formatContent(counts, "affirmations")}, ${formatContent(counts, "categories")}`;
 }
 
 /** Lists what Replace removes, given the local `counts` in the sections that `backup` has. */
-export function describeReplacement(counts: ContentCounts, backup: Backup): string {
+export function describeReplacement(
+  counts: ContentCounts,
+  backup: Backup,
+  missingEntryCount: number,
+): string {
   const contentNames = Object.keys(CONTENT_NOUNS) as (keyof ContentCounts)[];
-  const items = [
-    ...contentNames.map((name) => counts[name] > 0 && formatContent(counts, name)),
-    backup.cardStyle && "Your card style",
-    backup.cloudSettings && "Your cloud settings",
-    backup.widgetConfigs && "Your widget choices",
-    backup.widgetPresets && "Your saved presets",
-    backup.programProgress && "Your program progress",
+  const settingNames = [
+    backup.cardStyle && "card style",
+    backup.cloudSettings && "cloud settings",
+    backup.widgetConfigs && "widget choices",
+    backup.widgetPresets && "saved presets",
+    backup.programProgress && "program progress",
   ].filter(Boolean);
-  if (items.length === 0) return "Your collection is empty, so nothing will be removed.";
-  const lines = items.map((item) => `•  ${item}`);
-  return ["This can’t be undone. It removes:", ...lines].join("\n");
+  const lines = contentNames
+    .filter((name) => counts[name] > 0)
+    .map((name) => `•  ${formatContent(counts, name)}`);
+  const paragraphs = [
+    missingEntryCount > 0 &&
+      `${formatCount(missingEntryCount, "journal entry has", "journal entries have")} writing that isn’t in this backup. Choose Merge to keep it.`,
+    lines.length === 0
+      ? "Your collection is empty, so nothing will be removed from it."
+      : ["This can’t be undone. It removes:", ...lines].join("\n"),
+    settingNames.length > 0 && `Also replaced: ${settingNames.join(", ")}.`,
+  ];
+  return paragraphs.filter(Boolean).join("\n\n");
 }
 
 export function formatFileSize(byteCount: number): string {

@@ -1,7 +1,9 @@
 import { getReferencedPhotoNames } from "@/domain/appData";
 import { DEFAULT_CARD_STYLE } from "@/domain/card/cardStyle";
+import type { JournalEntry } from "@/domain/journal/journalEntry";
 
 import type { Backup, UserData } from "./backupFormat";
+import { indexById } from "./mergeTally";
 
 export interface ContentCounts {
   affirmations: number;
@@ -43,4 +45,14 @@ export function countReplacedContents(localData: UserData, backup: Backup): Cont
   return countContents(
     Object.fromEntries(Object.entries(localData).filter(([name]) => name in backup)),
   );
+}
+
+/** Counts the local entries whose text replacing with `backup` loses for good. */
+export function countEntriesMissingFromBackup(
+  localEntries: readonly JournalEntry[],
+  { journalEntries }: Backup,
+): number {
+  if (!journalEntries) return 0;
+  const backupEntries = indexById(journalEntries);
+  return localEntries.filter(({ id, body }) => !backupEntries.get(id)?.body.includes(body)).length;
 }

@@ -17,3 +17,6 @@ export const PROGRAM_TINTS: Record<ProgramTintName, ProgramTint> = {
   lavender: { lightColor: "#EAE8F6", darkColor: "#25263D", sceneryId: "night" },
   sage: { lightColor: "#E3EFE6", darkColor: "#1C3027", sceneryId: "meadow" },
 };
+
+/** A session ignores touches for this long after a step, so that a double tap skips nothing. */
+export const STEP_CHANGE_DELAY_MS = 400;

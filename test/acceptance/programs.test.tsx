@@ -1,8 +1,15 @@
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
+import { STEP_CHANGE_DELAY_MS } from "@/constants/programs";
 import { renderPremiumApp } from "@/test/helpers/premium";
-import { enterText, openTab, pressButton, renderAppWithData } from "@/test/helpers/renderApp";
+import {
+  enterText,
+  flushEffects,
+  openTab,
+  pressButton,
+  renderAppWithData,
+} from "@/test/helpers/renderApp";
 
 function queryHeading(name) {
   return screen.queryByRole("heading", { name });
@@ -86,6 +93,7 @@ test("acceptance 11: a saved reflection is in the Journal with the program's nam
   await pressButton("Begin day 1");
   await enterText("Your reflection", "I called myself careless.");
   await pressButton("Save to journal");
+  await flushEffects(STEP_CHANGE_DELAY_MS);
   await pressButton("Back");
   await pressButton("Back");
   await openTab("Journal");

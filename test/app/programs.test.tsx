@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
+import { STEP_CHANGE_DELAY_MS } from "@/constants/programs";
 import { createKinderVoiceProgress, KINDER_VOICE_LOCATIONS } from "@/test/helpers/journalRecords";
 import { renderPremiumApp, setOwnedPlan } from "@/test/helpers/premium";
-import { enterText, openTab, pressButton } from "@/test/helpers/renderApp";
+import { enterText, flushEffects, openTab, pressButton } from "@/test/helpers/renderApp";
 
 const FIRST_STEP = KINDER_VOICE_LOCATIONS[0].step;
 
@@ -23,6 +24,7 @@ async function openFirstStep() {
 async function saveReflection(text) {
   await enterText("Your reflection", text);
   await pressButton("Save to journal");
+  await flushEffects(STEP_CHANGE_DELAY_MS);
 }
 
 async function returnToJournal() {
@@ -52,8 +54,16 @@ test("Continue opens the first incomplete step", async () => {
 test("completing a step without writing creates no entry", async () => {
   await openFirstStep();
   await pressButton("Complete without writing");
+  await flushEffects(STEP_CHANGE_DELAY_MS);
   await returnToJournal();
   expect(screen.getByRole("button", { name: "Answer this prompt" })).toBeOnTheScreen();
+});
+
+test("a double tap completes only one step", async () => {
+  await openFirstStep();
+  await pressButton("Complete without writing");
+  await pressButton("Complete without writing");
+  expect(screen.getByText("Step 2 of 2")).toBeOnTheScreen();
 });
 
 test("the last step of a day shows the day's completion state", async () => {

@@ -12,6 +12,7 @@ import { SPACING } from "@/constants/spacing";
 import { MAX_CHROME_FONT_SCALE } from "@/constants/typography";
 import { useAppStore } from "@/contexts/StoreContext";
 import { trimJournalText } from "@/domain/journal/journalText";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { DraftEditor } from "@/hooks/useDraftEditor";
 import { countGraphemes } from "@/utils/graphemes";
 import { formatCount, formatNumber } from "@/utils/text";
@@ -54,6 +55,8 @@ export default function DraftStatus({ editor }: Props): ReactElement {
   const status = errorMessage
     ? { message: errorMessage, isError: true }
     : getStorageStatus(editor, hasWriteError);
+  // The other errors contain a count, which would be announced at every keystroke.
+  useAnnouncement(editor.isChangeRefused ? errorMessage : null);
   const color = status?.isError ? "errorColor" : "secondaryText";
   return (
     <View style={styles.status}>
@@ -62,6 +65,7 @@ export default function DraftStatus({ editor }: Props): ReactElement {
       )}
       <AppText
         role={status?.isError ? "alert" : undefined}
+        aria-live={editor.isChangeRefused ? "polite" : "off"}
         variant="caption"
         color={color}
         maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}

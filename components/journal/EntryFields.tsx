@@ -63,7 +63,7 @@ export default function EntryFields({ editor }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   date: { alignItems: "flex-start" },
-  page: { flexGrow: 1, gap: SPACING.xs },
+  page: { flexGrow: 1, gap: SPACING.sm },
   title: { ...TEXT_VARIANTS.heading, minHeight: SIZES.touchTarget },
   body: { ...TEXT_VARIANTS.userText, flexGrow: 1, minHeight: 160, fontSize: 18, lineHeight: 28 },
 });

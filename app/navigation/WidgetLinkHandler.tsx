@@ -9,13 +9,16 @@ export default function WidgetLinkHandler(): null {
   const navigation = useNavigation();
   const link = useWidgetLink();
   const showOnCard = useAppStore((state) => state.showOnCard);
+  const answerConfirmation = useAppStore((state) => state.answerConfirmation);
 
   useEffect(() => {
     if (!link) return;
+    // An open question would act for a screen that is about to close.
+    answerConfirmation(false);
     if (link.target === "affirmation") showOnCard(link.affirmationId);
     if (link.target === "premium") navigation.navigate("Paywall");
     else navigation.navigate("Tabs", { screen: "Today" }, { pop: true });
-  }, [link, navigation, showOnCard]);
+  }, [link, navigation, showOnCard, answerConfirmation]);
 
   return null;
 }

@@ -47,6 +47,15 @@ test("a warm start closes the sheet of another tab", async () => {
   expect(screen.getByRole("button", { name: "One, 1 of 3" })).toBeOnTheScreen();
 });
 
+test("a warm start cancels an open confirmation", async () => {
+  await renderAppWithData({ affirmations });
+  await openTab("Collection");
+  await pressButton("Options for One");
+  await pressButton("Delete");
+  await openUrl("mornleaf://affirmation/affirmation-0");
+  expect(screen.getByRole("button", { name: "One, 1 of 3" })).toBeOnTheScreen();
+});
+
 test("a premium link opens the Paywall", async () => {
   await renderAppWithData({ affirmations });
   await openUrl("mornleaf://premium");

@@ -111,6 +111,8 @@ module.exports = defineConfig([
   },
   {
     files: ["*.js", "plugins/**", "dev/*.js", "test/**/*.js"],
-    languageOptions: { globals: { __dirname: "readonly", jest: "readonly" } },
+    languageOptions: {
+      globals: { __dirname: "readonly", jest: "readonly", beforeEach: "readonly" },
+    },
   },
 ]);

@@ -26,3 +26,8 @@ jest.mock("expo-font", () => ({
 
 // Reanimated creates its frame callback registry in a timer that it starts at import.
 jest.runOnlyPendingTimers();
+
+// The ScrollView mock has no native tag, which Reanimated needs to follow its offset.
+beforeEach(() => {
+  require("react-native").ScrollView.prototype.getScrollableNode.mockReturnValue(1);
+});

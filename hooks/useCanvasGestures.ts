@@ -7,7 +7,6 @@ import { SIZES } from "@/constants/spacing";
 import type { BoardLayout } from "@/domain/boards/boardLayout";
 import {
   moveBounds,
-  type Point,
   rotateBounds,
   scaleBounds,
   snapPosition,
@@ -17,6 +16,7 @@ import {
 import { dragResizeHandle, dragRotateHandle } from "@/domain/boards/tileHandles";
 import { findPinchTarget, findTouchTarget, type TouchTarget } from "@/domain/boards/tileHitTest";
 import type { Tile } from "@/domain/boards/visionBoard";
+import type { Point } from "@/utils/geometry";
 import { playLightHaptic } from "@/utils/haptics";
 
 const TAP_TOLERANCE = 6;

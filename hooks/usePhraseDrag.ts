@@ -12,9 +12,8 @@ import { scheduleOnRN } from "react-native-worklets";
 import { PHRASE_HIT_SLOP } from "@/constants/cloudLimits";
 import type { CloudPhrase } from "@/domain/cloud/cloudLayout";
 import { getPhrasePosition, type PhrasePath } from "@/domain/cloud/cloudMotion";
-import type { Point } from "@/domain/cloud/phraseBox";
 import { clampToStage } from "@/domain/cloud/phraseDrop";
-import type { Size } from "@/utils/geometry";
+import type { Point, Size } from "@/utils/geometry";
 
 import type { CloudAnimation } from "./useCloudAnimation";
 

@@ -11,11 +11,10 @@ import { FONT_FAMILIES } from "@/constants/fonts";
 import { RADII } from "@/constants/spacing";
 import type { CloudPhrase } from "@/domain/cloud/cloudLayout";
 import type { PhrasePath } from "@/domain/cloud/cloudMotion";
-import type { Point } from "@/domain/cloud/phraseBox";
 import { CLOUD_FONT_FACE } from "@/domain/cloud/phraseText";
 import type { CloudAnimation } from "@/hooks/useCloudAnimation";
 import { usePhraseDrag } from "@/hooks/usePhraseDrag";
-import type { Size } from "@/utils/geometry";
+import type { Point, Size } from "@/utils/geometry";
 
 const TAP_TOLERANCE = 10;
 const LONG_PRESS_DURATION_MS = 400;

@@ -6,11 +6,10 @@ import { HIGHLIGHT_COLOR } from "@/constants/cloudSkies";
 import { DARK_INK } from "@/constants/colors";
 import type { CloudPhrase } from "@/domain/cloud/cloudLayout";
 import { getPhrasePath } from "@/domain/cloud/cloudMotion";
-import type { Point } from "@/domain/cloud/phraseBox";
 import { dropPhrase } from "@/domain/cloud/phraseDrop";
 import type { CloudAnimation } from "@/hooks/useCloudAnimation";
 import { isReadable } from "@/utils/contrast";
-import type { Size } from "@/utils/geometry";
+import type { Point, Size } from "@/utils/geometry";
 import { playLightHaptic } from "@/utils/haptics";
 
 import FloatingPhrase from "./FloatingPhrase";

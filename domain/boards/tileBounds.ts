@@ -5,6 +5,7 @@ import {
   MIN_TILE_SIDE,
   TILE_CENTER_MARGIN,
 } from "@/constants/boards";
+import type { Point } from "@/utils/geometry";
 import { clampNumber } from "@/utils/numbers";
 
 import type { Tile } from "./visionBoard";
@@ -15,11 +16,6 @@ const SNAP_DISTANCE = 4;
 const SNAP_DEGREES = 2.5;
 
 export type TileBounds = Pick<Tile, "x" | "y" | "w" | "h" | "rotation">;
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 export function getCenter({ x, y, w, h }: TileBounds): Point {
   "worklet";

@@ -1,10 +1,10 @@
 import { BOARD_HEIGHT, BOARD_WIDTH } from "@/constants/boards";
+import type { Point } from "@/utils/geometry";
 import { clampNumber } from "@/utils/numbers";
 
 import {
   getCenter,
   moveBounds,
-  type Point,
   rotateBounds,
   rotateVector,
   scaleBounds,

@@ -1,4 +1,6 @@
-import { containsPoint, type Point, type TileBounds } from "./tileBounds";
+import type { Point } from "@/utils/geometry";
+
+import { containsPoint, type TileBounds } from "./tileBounds";
 import { findHandleAt, type TileHandle } from "./tileHandles";
 
 export interface TouchTarget {

@@ -3,10 +3,10 @@
  * it, and the offset that all phrases have in common stays inside the stage's margin.
  */
 import { PHRASE_GAP, STAGE_MARGIN } from "@/constants/cloudLimits";
-import type { Size } from "@/utils/geometry";
+import type { Point, Size } from "@/utils/geometry";
 
 import type { CloudMotion } from "./cloudSettings";
-import { getHorizontalGap, getVerticalGap, type PhraseBox, type Point } from "./phraseBox";
+import { getHorizontalGap, getVerticalGap, type PhraseBox } from "./phraseBox";
 
 /** At a speed of 1, every motion repeats after this duration. */
 export const CYCLE_DURATION_MS = 28_000;

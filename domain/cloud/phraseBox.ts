@@ -1,10 +1,5 @@
 import { PHRASE_GAP } from "@/constants/cloudLimits";
-import type { Size } from "@/utils/geometry";
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point, Size } from "@/utils/geometry";
 
 /** A bounding box. `x` and `y` are its top left corner, in whole points from the stage's. */
 export interface PhraseBox extends Point, Size {}

@@ -1,8 +1,8 @@
 import { STAGE_MARGIN } from "@/constants/cloudLimits";
-import type { Size } from "@/utils/geometry";
+import type { Point, Size } from "@/utils/geometry";
 import { clampNumber } from "@/utils/numbers";
 
-import { findBottomLimit, findTopLimit, type PhraseBox, type Point } from "./phraseBox";
+import { findBottomLimit, findTopLimit, type PhraseBox } from "./phraseBox";
 
 const FALLBACK_STEP_COUNT = 4;
 const SWAP_CANDIDATE_COUNT = 3;

@@ -12,6 +12,7 @@ import { COLLECTION_SECTION_NAMES } from "@/domain/appData";
 
 export default function CategoriesScreen(): ReactElement {
   const hasCategories = useAppStore((state) => state.categories.length > 0);
+  const showToast = useAppStore((state) => state.showToast);
   const [isCreating, setIsCreating] = useState(false);
   return (
     <PageLayout header={<BackHeader title="Categories" />} isGrouped>
@@ -27,7 +28,12 @@ export default function CategoriesScreen(): ReactElement {
             <Button label="New category" onPress={() => setIsCreating(true)} />
           </EmptyState>
         )}
-        {isCreating && <CategoryNameDialog onClose={() => setIsCreating(false)} />}
+        {isCreating && (
+          <CategoryNameDialog
+            onCreate={() => showToast({ message: "Category added" })}
+            onClose={() => setIsCreating(false)}
+          />
+        )}
       </SectionGate>
     </PageLayout>
   );

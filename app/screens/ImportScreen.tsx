@@ -7,6 +7,7 @@ import ImportPreviewSheet from "@/components/import/ImportPreviewSheet";
 import ImportSourceButton from "@/components/import/ImportSourceButton";
 import BackHeader from "@/components/layout/BackHeader";
 import EditorLayout from "@/components/layout/EditorLayout";
+import SectionGate from "@/components/layout/SectionGate";
 import AppText from "@/components/ui/AppText";
 import Button from "@/components/ui/Button";
 import Notice from "@/components/ui/Notice";
@@ -14,6 +15,7 @@ import TextField from "@/components/ui/TextField";
 import { MAX_IMPORT_ROW_COUNT } from "@/constants/importLimits";
 import { SPACING } from "@/constants/spacing";
 import { useServices } from "@/contexts/ServicesContext";
+import { COLLECTION_SECTION_NAMES } from "@/domain/appData";
 import {
   exceedsImportLimit,
   type ImportResult,
@@ -24,6 +26,7 @@ import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 
 type ExternalSource = "clipboard" | "file";
 
+const TITLE = "Import a list";
 const UNREADABLE_RESULT: ImportResult = { success: false, failure: { reason: "unreadable" } };
 
 export default function ImportScreen(): ReactElement {
@@ -60,58 +63,64 @@ export default function ImportScreen(): ReactElement {
   }
 
   return (
-    <EditorLayout
-      header={<BackHeader title="Import a list" />}
-      footer={
-        <Button
-          label="Preview"
-          isDisabled={!hasText}
-          onPress={() => setResult(readImportText(text, "lines"))}
-        />
-      }
+    <SectionGate
+      sectionNames={COLLECTION_SECTION_NAMES}
+      subject="your collection"
+      pageTitle={TITLE}
     >
-      <View style={styles.sources}>
-        <ImportSourceButton
-          icon="clipboard-outline"
-          label="Use the clipboard"
-          description="Copied from any app"
-          isBusy={pendingSource === "clipboard"}
-          onPress={() => previewSource("clipboard")}
-        />
-        <ImportSourceButton
-          icon="document-text-outline"
-          label="Choose a file"
-          description=".txt, .md, .csv or .tsv"
-          isBusy={pendingSource === "file"}
-          onPress={() => previewSource("file")}
-        />
-      </View>
-      {result?.success === false && (
-        <Notice tone="error" message={getFailureMessage(result.failure)} />
-      )}
-      <View style={styles.field}>
-        <TextField
-          label="One affirmation per line"
-          variant="userText"
-          placeholder={"I begin again\nI trust my pace\nRest is allowed"}
-          multiline
-          value={text}
-          onChangeText={handleChangeText}
-          style={styles.input}
-        />
-        <AppText variant="detail" color="secondaryText">
-          {`Up to ${MAX_IMPORT_ROW_COUNT} lines at a time. Bullets and numbering are removed, and a spreadsheet’s second column becomes the category.`}
-        </AppText>
-      </View>
-      {result?.success && (
-        <ImportPreviewSheet
-          content={result.content}
-          onReadAsLines={() => setResult(readImportText(result.content.sourceText, "lines"))}
-          onImported={() => handleImported(result.content.sourceText)}
-          onClose={() => setResult(null)}
-        />
-      )}
-    </EditorLayout>
+      <EditorLayout
+        header={<BackHeader title={TITLE} />}
+        footer={
+          <Button
+            label="Preview"
+            isDisabled={!hasText}
+            onPress={() => setResult(readImportText(text, "lines"))}
+          />
+        }
+      >
+        <View style={styles.sources}>
+          <ImportSourceButton
+            icon="clipboard-outline"
+            label="Use the clipboard"
+            description="Copied from any app"
+            isBusy={pendingSource === "clipboard"}
+            onPress={() => previewSource("clipboard")}
+          />
+          <ImportSourceButton
+            icon="document-text-outline"
+            label="Choose a file"
+            description=".txt, .md, .csv or .tsv"
+            isBusy={pendingSource === "file"}
+            onPress={() => previewSource("file")}
+          />
+        </View>
+        {result?.success === false && (
+          <Notice tone="error" message={getFailureMessage(result.failure)} />
+        )}
+        <View style={styles.field}>
+          <TextField
+            label="One affirmation per line"
+            variant="userText"
+            placeholder={"I begin again\nI trust my pace\nRest is allowed"}
+            multiline
+            value={text}
+            onChangeText={handleChangeText}
+            style={styles.input}
+          />
+          <AppText variant="detail" color="secondaryText">
+            {`Up to ${MAX_IMPORT_ROW_COUNT} lines at a time. Bullets and numbering are removed, and a spreadsheet’s second column becomes the category.`}
+          </AppText>
+        </View>
+        {result?.success && (
+          <ImportPreviewSheet
+            content={result.content}
+            onReadAsLines={() => setResult(readImportText(result.content.sourceText, "lines"))}
+            onImported={() => handleImported(result.content.sourceText)}
+            onClose={() => setResult(null)}
+          />
+        )}
+      </EditorLayout>
+    </SectionGate>
   );
 }
 

@@ -27,15 +27,20 @@ export default function StarterPackScreen({
   const { selectedTexts, isSelected, toggleText, toggleAll } = useRowSelection(newTexts);
   const isComplete = newTexts.length === 0;
 
+  /** Unlike `goBack`, a second call from a double tap leaves the list open. */
+  function showPackList(): void {
+    navigation.popTo("StarterPacks");
+  }
+
   function addSelectedTexts(): void {
     const categoryName = hasCategory ? pack.title : null;
     const rows = selectedTexts.map((text) => ({ text, categoryName }));
     void importRows(rows, null);
-    navigation.goBack();
+    showPackList();
   }
 
   const footer = isComplete ? (
-    <Button label="See other packs" variant="tinted" onPress={() => navigation.goBack()} />
+    <Button label="See other packs" variant="tinted" onPress={showPackList} />
   ) : (
     <AddSelectionButton selectedCount={selectedTexts.length} onPress={addSelectedTexts} />
   );

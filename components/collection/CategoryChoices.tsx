@@ -5,8 +5,12 @@ import Chip from "@/components/ui/Chip";
 import { SPACING } from "@/constants/spacing";
 import { useAppStore } from "@/contexts/StoreContext";
 import { UNCATEGORIZED_LABEL } from "@/domain/collection/category";
+import { formatNumber } from "@/utils/text";
 
 import CategoryNameDialog from "./CategoryNameDialog";
+
+/** An import can create hundreds of categories, which would bury what follows the chips. */
+const COLLAPSED_CHIP_COUNT = 12;
 
 type Props = {
   /** Null is uncategorized, and undefined selects no chip. */
@@ -18,6 +22,11 @@ type Props = {
 export default function CategoryChoices({ categoryId, onChange }: Props): ReactElement {
   const categories = useAppStore((state) => state.categories);
   const [isCreating, setIsCreating] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleCategories = categories.filter(
+    ({ id }, index) => isExpanded || index < COLLAPSED_CHIP_COUNT || id === categoryId,
+  );
+  const hiddenCount = categories.length - visibleCategories.length;
   return (
     <View role="radiogroup" aria-label="Category" style={styles.chips}>
       <Chip
@@ -25,9 +34,16 @@ export default function CategoryChoices({ categoryId, onChange }: Props): ReactE
         isSelected={categoryId === null}
         onPress={() => onChange(null)}
       />
-      {categories.map(({ id, name }) => (
+      {visibleCategories.map(({ id, name }) => (
         <Chip key={id} label={name} isSelected={id === categoryId} onPress={() => onChange(id)} />
       ))}
+      {hiddenCount > 0 && (
+        <Chip
+          label={`${formatNumber(hiddenCount)} more`}
+          icon="chevron-down"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       <Chip label="New category" icon="add" onPress={() => setIsCreating(true)} />
       {isCreating && (
         <CategoryNameDialog onCreate={onChange} onClose={() => setIsCreating(false)} />

@@ -4,6 +4,7 @@ import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 
 import AppText from "@/components/ui/AppText";
+import Button from "@/components/ui/Button";
 import FloatingButton from "@/components/ui/FloatingButton";
 import { FLOATING_BUTTON_CLEARANCE, SPACING } from "@/constants/spacing";
 import { useAppStore } from "@/contexts/StoreContext";
@@ -15,6 +16,9 @@ import CategoryMenu from "./CategoryMenu";
 import CategoryNameDialog from "./CategoryNameDialog";
 import CategoryRow from "./CategoryRow";
 
+/** The sortable grid mounts every row that it is given, and an import can create hundreds. */
+const PAGE_SIZE = 40;
+
 type Props = { onCreate: () => void };
 
 export default function CategoryList({ onCreate }: Props): ReactElement {
@@ -23,13 +27,14 @@ export default function CategoryList({ onCreate }: Props): ReactElement {
   const moveCategory = useAppStore((state) => state.moveCategory);
   const [menuCategory, setMenuCategory] = useState<Category | null>(null);
   const [renamedCategory, setRenamedCategory] = useState<Category | null>(null);
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const counts = countBySource(affirmations);
   return (
     <>
       <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
         <Sortable.Grid
-          data={[...categories]}
+          data={categories.slice(0, rowLimit)}
           keyExtractor={({ id }) => id}
           rowGap={SPACING.sm}
           customHandle
@@ -50,6 +55,13 @@ export default function CategoryList({ onCreate }: Props): ReactElement {
             />
           )}
         />
+        {categories.length > rowLimit && (
+          <Button
+            label="Show more categories"
+            variant="tinted"
+            onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
+          />
+        )}
         {categories.length > 1 && (
           <AppText variant="detail" color="secondaryText" isCentered>
             Drag a handle to change the order.

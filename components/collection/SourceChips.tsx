@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import Chip from "@/components/ui/Chip";
 import { SPACING } from "@/constants/spacing";
@@ -23,45 +23,41 @@ type Props = {
 export default function SourceChips({ matches, source, onChange }: Props): ReactElement {
   const categories = useAppStore((state) => state.categories);
   const counts = countBySource(matches);
-  const scrollRef = useRef<ScrollView>(null);
+  const listRef = useRef<FlatList<SourceFilter>>(null);
   const isAllSelected = source.type === "all";
 
   // "Search All" and a deleted category select the first chip while it can be out of view.
   useEffect(() => {
-    if (isAllSelected) scrollRef.current?.scrollTo({ x: 0 });
+    if (isAllSelected) listRef.current?.scrollToOffset({ offset: 0 });
   }, [isAllSelected]);
 
   return (
-    <ScrollView
-      ref={scrollRef}
+    <FlatList
+      ref={listRef}
       horizontal
       role="radiogroup"
-      aria-label="Filter"
+      accessibilityLabel="Filter"
+      data={listSources(categories)}
+      keyExtractor={getSourceKey}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.chips}
-    >
-      {listSources(categories).map((option) => {
-        const sourceKey = getSourceKey(option);
-        return (
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
           <Chip
-            key={sourceKey}
-            label={option.type === "all" ? "All" : getSourceLabel(option, categories)}
-            count={counts.get(sourceKey) ?? 0}
-            isSelected={sourceKey === getSourceKey(source)}
-            onPress={() => onChange(option)}
+            label={item.type === "all" ? "All" : getSourceLabel(item, categories)}
+            count={counts.get(getSourceKey(item)) ?? 0}
+            isSelected={getSourceKey(item) === getSourceKey(source)}
+            onPress={() => onChange(item)}
           />
-        );
-      })}
-    </ScrollView>
+        </View>
+      )}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.screen,
-    paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
-  },
+  chips: { paddingLeft: SPACING.screen, paddingRight: SPACING.screen - SPACING.sm },
+  // A chip's hit slop ends at the bounds of its parent, so the vertical padding is on the cell.
+  cell: { paddingTop: SPACING.md, paddingBottom: SPACING.sm, paddingRight: SPACING.sm },
 });

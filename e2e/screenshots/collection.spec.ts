@@ -1,6 +1,7 @@
 import { test } from "@playwright/test";
 
 import { dragBy, getControl, openApp, openTab, pressButton } from "@/e2e/helpers/app";
+import { chooseImportFile, openImport } from "@/e2e/helpers/import";
 import { captureScreen } from "@/e2e/helpers/screenshots";
 
 const FIRST_TEXT = "I am calm, and I have time.";
@@ -98,6 +99,22 @@ test("categories", async ({ page }) => {
   await captureScreen(page, "categories-menu");
   await pressButton(page, "Delete category");
   await captureScreen(page, "categories-delete");
+});
+
+test("500 categories", async ({ page }) => {
+  const rows = Array.from({ length: 500 }, (_, index) => `I take step ${index},Topic ${index}`);
+  await openApp(page);
+  await openImport(page);
+  await chooseImportFile(page, "list.csv", rows.join("\n"));
+  await pressButton(page, "Add 500 affirmations");
+  await page.getByText("Added 500 affirmations").waitFor();
+  await page.getByText("Added 500 affirmations").waitFor({ state: "hidden" });
+  await pressButton(page, "Categories");
+  await getControl(page, "button", "Show more categories").scrollIntoViewIfNeeded();
+  await captureScreen(page, "categories-many");
+  await pressButton(page, "Back");
+  await pressButton(page, "Add affirmation");
+  await captureScreen(page, "editor-many-categories");
 });
 
 test("affirmation picker", async ({ page }) => {

@@ -1,6 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
+  COLLECTION_WITH_MANY_CATEGORIES,
+  doublePressButton,
   enterQuery,
   getChipLabels,
   getRowTexts,
@@ -8,7 +10,7 @@ import {
   selectChip,
 } from "@/test/helpers/collection";
 import { createAffirmations } from "@/test/helpers/records";
-import { enterText, flushEffects, pressButton, pressControl } from "@/test/helpers/renderApp";
+import { enterText, pressButton, pressControl } from "@/test/helpers/renderApp";
 
 async function openEditor() {
   await openCollection({ affirmations: createAffirmations(["I am calm"]) });
@@ -18,16 +20,6 @@ async function openEditor() {
 async function writeAffirmation(text) {
   await pressButton("Add affirmation");
   await enterText("Affirmation", text);
-}
-
-/** Both presses arrive before the next render. */
-async function doublePressButton(name) {
-  const button = screen.getByRole("button", { name });
-  act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-  await flushEffects();
 }
 
 test("lists the edited text after Save", async () => {
@@ -137,4 +129,22 @@ test("reports an edited affirmation that the query hides", async () => {
   await enterText("Affirmation", "I am steady");
   await pressButton("Save");
   expect(screen.getByText("Saved, but this filter hides it.")).toBeOnTheScreen();
+});
+
+describe("with 500 categories", () => {
+  async function openEditorWithManyCategories() {
+    await openCollection(COLLECTION_WITH_MANY_CATEGORIES);
+    await pressButton("I am calm");
+  }
+
+  test("shows the selected category after the first 12", async () => {
+    await openEditorWithManyCategories();
+    expect(getChipLabels().slice(-2)).toEqual(["Topic 11", "Topic 499"]);
+  });
+
+  test("shows the other categories on request", async () => {
+    await openEditorWithManyCategories();
+    await pressButton("487 more");
+    expect(screen.getByText("Topic 12")).toBeOnTheScreen();
+  });
 });

@@ -1,10 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
-import { getChipLabels, openCollection, selectChip } from "@/test/helpers/collection";
+import {
+  COLLECTION_WITH_MANY_CATEGORIES,
+  getChipLabels,
+  openCollection,
+  selectChip,
+} from "@/test/helpers/collection";
 import { enterText, openTab, pressButton, restartApp } from "@/test/helpers/renderApp";
 
-async function openCategories() {
-  const services = await openCollection();
+async function openCategories(data) {
+  const services = await openCollection(data);
   await pressButton("Categories");
   return services;
 }
@@ -66,4 +71,16 @@ test("selects the All chip when the selected category is deleted", async () => {
   await pressButton("Delete");
   await pressButton("Back");
   expect(screen.getByRole("radio", { name: "All, 3" })).toBeChecked();
+});
+
+test("lists 500 categories in pages of 40", async () => {
+  await openCategories(COLLECTION_WITH_MANY_CATEGORIES);
+  await pressButton("Show more categories");
+  expect(screen.getAllByText("0 affirmations")).toHaveLength(80);
+});
+
+test("confirms a created category that is beyond the listed page", async () => {
+  await openCategories(COLLECTION_WITH_MANY_CATEGORIES);
+  await createCategory("Rest");
+  expect(screen.getByText("Category added")).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { setStringAsync } from "expo-clipboard";
 import AffirmationRow from "@/components/collection/AffirmationRow";
 import {
   chooseRowAction,
+  COLLECTION_WITH_MANY_CATEGORIES,
   enterQuery,
   getChipLabels,
   getRowTexts,
@@ -184,4 +185,9 @@ test.each([20, 10_000])("renders one row when a favorite is toggled among %d", a
   await flushEffects();
 
   expect(AffirmationRow).toHaveBeenCalledTimes(1);
+});
+
+test("renders only the first chips of 500 categories", async () => {
+  await openCollection(COLLECTION_WITH_MANY_CATEGORIES);
+  expect(getChipLabels().length).toBeLessThan(20);
 });

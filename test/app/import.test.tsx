@@ -2,15 +2,18 @@ import { screen } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
 
 import { MAX_IMPORT_BYTES } from "@/constants/importLimits";
+import { doublePressButton } from "@/test/helpers/collection";
+import { createJournalEntry } from "@/test/helpers/journalRecords";
 import { createAffirmations, createCategories } from "@/test/helpers/records";
 import {
   enterText,
   openTab,
   pressButton,
   pressControl,
+  renderApp,
   renderAppWithData,
 } from "@/test/helpers/renderApp";
-import { launchStore } from "@/test/helpers/stores";
+import { createServicesWithData, launchStore } from "@/test/helpers/stores";
 
 jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 
@@ -135,6 +138,25 @@ describe("import", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(/couldn’t be opened/);
   });
 
+  test("offers Retry instead of the form when the collection failed to load", async () => {
+    const services = await createServicesWithData({
+      affirmations: createAffirmations(["I rest"]),
+      journalEntries: [
+        createJournalEntry({
+          date: "2026-01-05",
+          createdAt: "2026-01-05T08:00:00.000Z",
+          updatedAt: "2026-01-05T08:00:00.000Z",
+        }),
+      ],
+    });
+    services.keyValueStorage.failingReadPattern = "affirmations";
+    await renderApp(services);
+    await openTab("Journal");
+    await pressButton("Back up now");
+    await pressButton(/^Import from text/);
+    expect(screen.getByText("Couldn’t open your collection")).toBeOnTheScreen();
+  });
+
   test("refuses a paste over 5 MB", async () => {
     await openImport();
     await enterText(FIELD_LABEL, "a".repeat(MAX_IMPORT_BYTES + 1));
@@ -163,6 +185,12 @@ describe("starter packs", () => {
     await pressControl("checkbox", /^Put them in the category/);
     await pressButton("Add 1 affirmation");
     expect(await readAddedRows(services)).toEqual([["One breath at a time", undefined]]);
+  });
+
+  test("returns to the list of packs after a double tap on Add", async () => {
+    await openCalmPack();
+    await doublePressButton("Add 15 affirmations");
+    expect(screen.getByRole("button", { name: /^Calm, 15 of 15/ })).toBeOnTheScreen();
   });
 
   test("disables a text that is in the collection", async () => {

@@ -1,7 +1,14 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createAffirmations, createCategories } from "./records";
-import { enterText, openTab, pressButton, pressControl, renderAppWithData } from "./renderApp";
+import {
+  enterText,
+  flushEffects,
+  openTab,
+  pressButton,
+  pressControl,
+  renderAppWithData,
+} from "./renderApp";
 
 const ROW_MENU_PREFIX = "Options for ";
 
@@ -13,6 +20,12 @@ export const COLLECTION = {
     { text: "I sleep well", categoryId: "health" },
     { text: "Calm is near", isFavorite: true },
   ]),
+};
+
+/** The categories "Topic 0" to "Topic 499", which one import can create. */
+export const COLLECTION_WITH_MANY_CATEGORIES = {
+  categories: createCategories(Array.from({ length: 500 }, (_, index) => `Topic ${index}`)),
+  affirmations: createAffirmations([{ text: "I am calm", categoryId: "topic 499" }]),
 };
 
 export async function openCollection(data = COLLECTION) {
@@ -45,4 +58,14 @@ export function getRowTexts() {
 /** Returns, for example, "All, 3" for each chip. */
 export function getChipLabels() {
   return screen.getAllByRole("radio").map(({ props }) => props.accessibilityLabel);
+}
+
+/** Both presses arrive before the next render. */
+export async function doublePressButton(name) {
+  const button = screen.getByRole("button", { name });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await flushEffects();
 }

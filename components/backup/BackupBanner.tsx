@@ -12,6 +12,9 @@ import { getHeaderTextColor, getSceneryDrawing } from "@/domain/card/cardBackgro
 const BAND_HEIGHT = 68;
 const ORB_DIAMETER = 52;
 
+/** Keeps the title larger than the detail at every text size. */
+const MAX_TITLE_FONT_SCALE = 1.7;
+
 type Props = { sceneryId: SceneryId; overline?: string; title: string; detail: string };
 
 /** Text on a card scenery's sky. The landscape is flattened into a band that stays below the text. */
@@ -32,6 +35,7 @@ export default function BackupBanner({ sceneryId, overline, title, detail }: Pro
         <AppText
           role="heading"
           variant="heading"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           lineBreakStrategyIOS="push-out"
           textBreakStrategy="balanced"
           style={[styles.title, { color }]}

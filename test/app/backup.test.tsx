@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { WIDGET_SYNC_DEBOUNCE_MS } from "@/constants/widgetLimits";
 import { createFakeServices } from "@/test/fakes/fakeServices";
@@ -247,3 +248,18 @@ describe("the reminder in the Journal", () => {
     expect(screen.queryByText(TITLE)).toBeNull();
   });
 });
+
+if (Platform.OS === "ios") {
+  it("announces a refused file with VoiceOver", async () => {
+    await renderPreview("I am calm");
+    const [message] = AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall;
+    expect(message).toBe("This backup can't be read");
+  });
+
+  it("announces the result with VoiceOver", async () => {
+    await renderPreview();
+    await pressButton("Merge");
+    const [message] = AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall;
+    expect(message).toBe("Backup merged");
+  });
+}

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { createFakeKeyValueStorage } from "@/test/fakes/fakeKeyValueStorage";
 import { createJournalEntry, KINDER_VOICE_LOCATIONS } from "@/test/helpers/journalRecords";
@@ -247,3 +248,11 @@ describe("a failed write", () => {
     expect(queryRow("Draft, Important words, and more")).toBeOnTheScreen();
   });
 });
+
+if (Platform.OS === "ios") {
+  test("VoiceOver announces a paste that is too large for a draft", async () => {
+    await typeNewEntry("a".repeat(500_000));
+    const [message] = AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall;
+    expect(message).toMatch(/^That text wasn’t added/);
+  });
+}

@@ -14,7 +14,7 @@ import { getReadableTextColor } from "@/utils/contrast";
 const WIDGET_RADIUS = 22;
 
 /** The size of the hero, margins included, in which the widgets are drawn at scale 1. */
-const REFERENCE_SIZE = { width: 370, height: 160 };
+const REFERENCE_SIZE = { width: 370, height: 184 };
 
 /** Two designed widgets over a sky. It takes the height that the rest of the page leaves. */
 export default function PaywallHero(): ReactElement {

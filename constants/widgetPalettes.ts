@@ -42,6 +42,8 @@ export const WIDGET_TEXT_COLORS = [
 export const WALLPAPER_COLORS = {
   homeLight: ["#E4F1EF", "#CCE0DF"],
   homeDark: ["#1F3638", "#142426"],
+  bareLight: ["#BFDFD8", "#F3DFC9", "#EFC3BC"],
+  bareDark: ["#2F5E63", "#3B4A68", "#5C4268"],
   lock: ["#2C5560", "#1B3340", "#3A3354"],
 };
 

@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import GradientFill from "@/components/ui/GradientFill";
 import Touchable from "@/components/ui/Touchable";
 import { RADII, SPACING } from "@/constants/spacing";
 import { SLOT_LABELS } from "@/constants/widgetLabels";
 import { WIDGET_REFERENCE_SIZES } from "@/constants/widgetMetrics";
+import { WALLPAPER_COLORS } from "@/constants/widgetPalettes";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { SlotContent } from "@/domain/widgets/rotation";
 import type { WidgetConfig } from "@/domain/widgets/widgetConfig";
@@ -12,7 +14,7 @@ import type { WidgetConfig } from "@/domain/widgets/widgetConfig";
 import SlotSummary from "./SlotSummary";
 import WidgetView from "./WidgetView";
 
-const CARD_PADDING = 10;
+const WIDGET_MARGIN = 10;
 
 type Props = {
   config: WidgetConfig;
@@ -27,9 +29,12 @@ export default function HomeSlotCard({
   width,
   onPressSource,
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const isSmall = config.kind === "home-small";
-  const scale = (width - 2 * CARD_PADDING) / WIDGET_REFERENCE_SIZES["home-medium"].width;
+  // A bare widget has the color of the card, so it is shown on a wallpaper.
+  const hasWallpaper = config.surface === "bare";
+  const margin = hasWallpaper ? SPACING.lg : WIDGET_MARGIN;
+  const scale = (width - 2 * margin) / WIDGET_REFERENCE_SIZES["home-medium"].width;
   return (
     <View
       style={[styles.card, isSmall && styles.row, { backgroundColor: colors.raisedBackground }]}
@@ -37,22 +42,35 @@ export default function HomeSlotCard({
       <Touchable
         label={`${SLOT_LABELS[config.id]} widget: ${content.accessibilityLabel}`}
         onPress={() => onPressSource()}
+        style={[styles.stage, { padding: margin }]}
       >
+        {hasWallpaper && (
+          <GradientFill
+            colors={isDark ? WALLPAPER_COLORS.bareDark : WALLPAPER_COLORS.bareLight}
+            direction="diagonal"
+          />
+        )}
         <WidgetView drawing={content} scale={scale} hasShadow />
       </Touchable>
       <SlotSummary
         config={config}
         onPressSource={onPressSource}
         isStacked={isSmall}
-        style={isSmall ? styles.besideWidget : styles.underWidget}
+        style={[
+          isSmall ? styles.besideWidget : styles.underWidget,
+          hasWallpaper && (isSmall ? styles.besideWallpaper : styles.underWallpaper),
+        ]}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, padding: CARD_PADDING, borderRadius: RADII.sheet },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
-  besideWidget: { flex: 1 },
-  underWidget: { paddingLeft: 6, paddingRight: 2, paddingBottom: 2 },
+  card: { overflow: "hidden", borderRadius: RADII.sheet },
+  row: { flexDirection: "row" },
+  stage: { justifyContent: "center" },
+  besideWidget: { flex: 1, alignSelf: "center", padding: WIDGET_MARGIN, paddingLeft: 6 },
+  underWidget: { padding: SPACING.md, paddingTop: 2, paddingLeft: SPACING.lg },
+  besideWallpaper: { paddingLeft: SPACING.lg },
+  underWallpaper: { paddingTop: SPACING.md },
 });

@@ -6,7 +6,7 @@ import Row from "@/components/ui/Row";
 import { SLOT_LABELS } from "@/constants/widgetLabels";
 import { useServices } from "@/contexts/ServicesContext";
 import { useAppStore } from "@/contexts/StoreContext";
-import { filterFitting } from "@/domain/widgets/slotSource";
+import { getConfigFitter } from "@/domain/widgets/slotSource";
 import {
   changeWidgetConfig,
   getEffectiveConfig,
@@ -48,20 +48,18 @@ export default function PinTargetList({ affirmationId, onDone }: Props): ReactEl
     const isPinned = config.affirmationId === affirmationId;
     const changes = { affirmationId: isPinned ? null : affirmationId };
     onDone();
-    if (
-      await saveWidgetConfigs([
-        changeWidgetConfig(getSavedConfig(widgetConfigs, config.id), changes),
-      ])
-    ) {
+    const nextConfig = changeWidgetConfig(getSavedConfig(widgetConfigs, config.id), changes);
+    if (await saveWidgetConfigs([nextConfig])) {
       showToast({ message: `${isPinned ? "Unpinned from" : "Pinned to"} ${getLabel(config)}` });
     }
   }
 
   const getDescription = (config: WidgetConfig): string => {
     if (config.affirmationId === affirmationId) return "Pinned here. Tap to unpin.";
-    return filterFitting([affirmation], config).length > 0
+    const fitText = getConfigFitter(config).canFit(affirmation)
       ? "Fits in full"
       : "Shrunk or shortened to fit";
+    return config.affirmationId === null ? fitText : `${fitText} · replaces the pinned one`;
   };
 
   return (

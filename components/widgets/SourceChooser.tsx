@@ -9,10 +9,10 @@ import Row from "@/components/ui/Row";
 import { SPACING } from "@/constants/spacing";
 import { useAppStore } from "@/contexts/StoreContext";
 import { countBySource, getSourceKey, type SourceFilter } from "@/domain/collection/sourceFilter";
-import { filterFitting } from "@/domain/widgets/slotSource";
 import type { WidgetConfig, WidgetConfigChanges } from "@/domain/widgets/widgetConfig";
 import { getFitSummary } from "@/domain/widgets/widgetMessages";
 
+import { useFittingAffirmations } from "./useFittingAffirmations";
 import { useSlotSource } from "./useSlotSource";
 
 type Props = { config: WidgetConfig; onChange: (changes: WidgetConfigChanges) => void };
@@ -22,11 +22,13 @@ export default function SourceChooser({ config, onChange }: Props): ReactElement
   const affirmations = useAppStore((state) => state.affirmations);
   const { pinnedAffirmation, filter } = useSlotSource(config);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { fittingAffirmations, isMeasuring } = useFittingAffirmations(affirmations, config);
   const totalCounts = countBySource(affirmations);
-  const fittingCounts = countBySource(filterFitting(affirmations, config));
+  const fittingCounts = countBySource(fittingAffirmations);
 
   function getDescription(source: SourceFilter): string | undefined {
     if (affirmations.length === 0) return undefined;
+    if (isMeasuring) return "Counting…";
     const sourceKey = getSourceKey(source);
     return getFitSummary(fittingCounts.get(sourceKey) ?? 0, totalCounts.get(sourceKey) ?? 0);
   }

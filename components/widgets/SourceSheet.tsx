@@ -14,6 +14,7 @@ import { getSourceSlotId, isHomeKind } from "@/domain/widgets/widgetSlots";
 import { useIsPremium } from "@/hooks/useIsPremium";
 
 import SourceChooser from "./SourceChooser";
+import { useFittingAffirmations } from "./useFittingAffirmations";
 import { useSlotSource } from "./useSlotSource";
 
 type Props = {
@@ -26,7 +27,12 @@ export default function SourceSheet({ config, onClose }: Props): ReactElement {
   const widgetConfigs = useAppStore((state) => state.widgetConfigs);
   const saveWidgetConfigs = useAppStore((state) => state.saveWidgetConfigs);
   const isPremium = useIsPremium();
-  const { message, isComplete } = getFitReport(useSlotSource(config), config);
+  const source = useSlotSource(config);
+  const { fittingAffirmations, isMeasuring } = useFittingAffirmations(source.affirmations, config);
+  const { message, isComplete } = getFitReport(
+    source,
+    isMeasuring ? null : fittingAffirmations.length,
+  );
   const savedConfig = getSavedConfig(widgetConfigs, getSourceSlotId(config.id, isPremium));
   const sharingNote = isHomeKind(config.kind)
     ? "Small and Medium share this source."

@@ -11,6 +11,7 @@ import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useElementSize } from "@/hooks/useElementSize";
 import { useIsPremium } from "@/hooks/useIsPremium";
 
+import BuilderShowcase from "./BuilderShowcase";
 import HomeSlotCard from "./HomeSlotCard";
 import LockScreenSection from "./LockScreenSection";
 import SourceSheet from "./SourceSheet";
@@ -46,9 +47,14 @@ export default function WidgetSlotList(): ReactElement {
   }
 
   const sourceConfig = sourceSlotId && getConfig(sourceSlotId);
+  // A lapse closes the sheet of a slot that it locks, and a renewal must not open it again.
+  if (sourceSlotId && !sourceConfig) setSourceSlotId(null);
   return (
     <View onLayout={handleLayout} style={styles.list}>
-      <LabeledSection label="Home Screen">{HOME_SLOT_IDS.map(renderHomeSlot)}</LabeledSection>
+      <LabeledSection label="Home Screen">
+        {HOME_SLOT_IDS.map(renderHomeSlot)}
+        {!isPremium && size && <BuilderShowcase width={size.width} />}
+      </LabeledSection>
       {supportsLockScreen && size && (
         <LockScreenSection
           contents={contents}

@@ -4,15 +4,17 @@ import { exceedsUtf8Limit, getUtf8Size } from "@/utils/text";
 
 import type { TextArea } from "./textArea";
 import { canFitText, fitWidgetText, type TextFit } from "./textFitting";
-import type { SnapshotText } from "./widgetSnapshot";
+import type { PoolEntry, SnapshotText } from "./widgetSnapshot";
 import { normalizeWidgetText, replaceLoneSurrogates } from "./widgetText";
 
-/** The 12 areas of a snapshot, and the thumbnails of one Builder tab. */
+/** The areas of a snapshot (at most 13), and the thumbnails of one Builder tab. */
 const MAX_CACHED_AREA_COUNT = 40;
 
 export interface FittedAffirmation {
   source: SnapshotText;
   fit: TextFit;
+  /** `fit` without a `displayText` that equals the text. */
+  entry: Omit<PoolEntry, "textIndex">;
   /** An upper bound for the UTF-8 size of the pool entry and its text in the snapshot. */
   byteCount: number;
 }
@@ -53,7 +55,9 @@ function createFitter(area: TextArea): AffirmationFitter {
         text: getWidgetText(affirmation),
       };
       const fit = fitWidgetText(source.text, area);
-      return { source, fit, byteCount: getUtf8Size(JSON.stringify({ source, fit })) };
+      const { displayText, ...layout } = fit;
+      const entry = displayText === source.text ? layout : fit;
+      return { source, fit, entry, byteCount: getUtf8Size(JSON.stringify({ source, entry })) };
     }),
   };
 }

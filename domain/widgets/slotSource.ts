@@ -8,9 +8,11 @@ import {
   type SourceFilter,
 } from "@/domain/collection/sourceFilter";
 
-import { getAffirmationFitter } from "./fitCache";
+import { type AffirmationFitter, getAffirmationFitter } from "./fitCache";
 import { compileTextArea } from "./specCompiler";
-import type { WidgetConfig } from "./widgetConfig";
+import { getSavedConfig, type WidgetConfig } from "./widgetConfig";
+import { extractDesign } from "./widgetDesign";
+import { isHomeKind, WIDGET_SLOT_IDS } from "./widgetSlots";
 
 export type Collection = Pick<AppData, "affirmations" | "categories">;
 
@@ -41,23 +43,30 @@ export function resolveSlotSource(
   };
 }
 
-/** Returns those of `affirmations` that `config` shows in full. */
-export function filterFitting(
-  affirmations: readonly Affirmation[],
-  config: WidgetConfig,
-): Affirmation[] {
-  return affirmations.filter(getAffirmationFitter(compileTextArea(config, config.kind)).canFit);
+export function getConfigFitter(config: WidgetConfig): AffirmationFitter {
+  return getAffirmationFitter(compileTextArea(config, config.kind));
 }
 
-/** Returns the longest text that the slot can show. */
-export function findLongestShown(
-  source: SlotSource,
-  config: WidgetConfig,
-): Affirmation | undefined {
-  const fitting = filterFitting(source.affirmations, config);
-  const candidates = fitting.length > 0 ? fitting : source.affirmations;
-  return candidates.reduce<Affirmation | undefined>(
+export function findLongest(affirmations: readonly Affirmation[]): Affirmation | undefined {
+  return affirmations.reduce<Affirmation | undefined>(
     (longest, next) => (longest && longest.text.length >= next.text.length ? longest : next),
     undefined,
+  );
+}
+
+/** A Lock Screen design has no colors, and is kept whole so that each change of it counts. */
+function getPoolKey(config: WidgetConfig): string {
+  const { kind, affirmationId, rotateFrom } = config;
+  const design = isHomeKind(kind) ? compileTextArea(config, kind) : extractDesign(config);
+  return JSON.stringify([affirmationId, rotateFrom, design]);
+}
+
+/** Returns true if the two lists differ at most in what affects no pool, such as colors. */
+export function haveSamePools(
+  first: readonly WidgetConfig[],
+  second: readonly WidgetConfig[],
+): boolean {
+  return WIDGET_SLOT_IDS.every(
+    (id) => getPoolKey(getSavedConfig(first, id)) === getPoolKey(getSavedConfig(second, id)),
   );
 }

@@ -66,11 +66,10 @@ function selectPool(
   return affirmations.filter(isIncluded).map(fitAffirmation);
 }
 
-function createPoolEntry({ source, fit }: FittedAffirmation, context: BuildContext): PoolEntry {
+function createPoolEntry({ source, entry }: FittedAffirmation, context: BuildContext): PoolEntry {
   const textIndex = context.textIndexes.get(source.id) ?? context.texts.push(source) - 1;
   context.textIndexes.set(source.id, textIndex);
-  const { displayText, ...layout } = fit;
-  return displayText === source.text ? { textIndex, ...layout } : { textIndex, ...fit };
+  return { textIndex, ...entry };
 }
 
 function buildLockedSlot(id: WidgetSlotId): SlotSnapshot {

@@ -30,6 +30,16 @@ export function fitPlaceholder(message: string, textArea: TextArea): TextBlock {
   );
 }
 
+/** Draws a text of the app's own, which is in no collection. */
+export function createSampleDrawing(
+  design: WidgetDesign,
+  kind: WidgetKind,
+  text: string,
+): WidgetDrawing {
+  const { spec, textArea } = compileWidget(design, kind);
+  return { spec, textBlock: toTextBlock(fitWidgetText(text, textArea)) };
+}
+
 /** Returns what the snapshot would hold for `affirmation`, or for the empty message without one. */
 export function createWidgetDrawing(
   design: WidgetDesign,

@@ -2,17 +2,17 @@ import type { Category } from "@/domain/collection/category";
 import { getSourceLabel } from "@/domain/collection/sourceFilter";
 import { formatCount, formatNumber } from "@/utils/text";
 
-import { filterFitting, type SlotSource } from "./slotSource";
-import type { WidgetConfig } from "./widgetConfig";
+import type { SlotSource } from "./slotSource";
 
 const MINUTE_MS = 60_000;
 const MINUTES_PER_HOUR = 60;
 
 export function getSourceSummary(source: SlotSource, categories: readonly Category[]): string {
   if (source.pinnedAffirmation) return "Pinned";
-  if (source.filter.type === "all") return "All · changes every hour";
-  const label = getSourceLabel(source.filter, categories);
-  return source.isFallback ? `${label} is empty · showing all` : `${label} · changes every hour`;
+  const label = source.filter.type === "all" ? "All" : getSourceLabel(source.filter, categories);
+  if (source.affirmations.length === 0) return "Nothing to show yet";
+  if (source.isFallback) return `${label} is empty · showing all`;
+  return `${label} · ${source.affirmations.length === 1 ? "1 affirmation" : "changes hourly"}`;
 }
 
 /** Describes one option of the source list, such as "9 of 12 fit". */
@@ -28,9 +28,9 @@ export interface FitReport {
   isComplete: boolean;
 }
 
-export function getFitReport(source: SlotSource, config: WidgetConfig): FitReport {
+/** `fittingCount` is null while the source is being measured. */
+export function getFitReport(source: SlotSource, fittingCount: number | null): FitReport {
   const totalCount = source.affirmations.length;
-  const fittingCount = filterFitting(source.affirmations, config).length;
   const isComplete = totalCount > 0 && fittingCount === totalCount;
   const noun =
     source.filter.type === "favorites" && !source.isFallback ? "favorite" : "affirmation";
@@ -42,7 +42,8 @@ export function getFitReport(source: SlotSource, config: WidgetConfig): FitRepor
       return isComplete ? `${subject} fits.` : `${subject} is shrunk or shortened to fit.`;
     }
     const total = formatCount(totalCount, noun);
-    if (isComplete) return `All ${total} fit.`;
+    if (fittingCount === null) return `Counting how many of your ${total} fit…`;
+    if (isComplete) return totalCount === 2 ? `Both ${noun}s fit.` : `All ${total} fit.`;
     if (fittingCount === 0) return `None of your ${total} fit, so they are shrunk or shortened.`;
     const verb = fittingCount === 1 ? "fits" : "fit";
     return `${formatNumber(fittingCount)} of your ${total} ${verb}. Longer ones are skipped.`;

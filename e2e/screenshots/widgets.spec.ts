@@ -1,6 +1,7 @@
 import { test } from "@playwright/test";
 
 import { getControl, openApp, openTab, pressButton, setDevSettings } from "@/e2e/helpers/app";
+import { openImport, previewLines } from "@/e2e/helpers/import";
 import { captureScreen } from "@/e2e/helpers/screenshots";
 
 async function openWidgets(page, settings = {}) {
@@ -33,6 +34,18 @@ test("widgets tab after a lapse", async ({ page }) => {
   await captureScreen(page, "widgets-locked-slots");
   await pressButton(page, /^Medium source/);
   await captureScreen(page, "widgets-source-pinned");
+});
+
+test("widgets tab for a user who never had premium", async ({ page }) => {
+  await openWidgets(page, { data: "empty", ownedPlan: "none" });
+  await openImport(page);
+  await previewLines(page, ["I am calm, and I have time.", "I begin again", "I can rest tonight."]);
+  await pressButton(page, /^Add 3/);
+  await openTab(page, "Widgets");
+  await page.getByText(/^Added 3/).waitFor({ state: "hidden" });
+  await captureScreen(page, "widgets-free");
+  await scrollToTop(getControl(page, "button", /^Make them yours/));
+  await captureScreen(page, "widgets-free-showcase");
 });
 
 test("widgets tab when empty, syncing and failed", async ({ page }) => {

@@ -1,11 +1,18 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { addHours } from "date-fns/addHours";
 
+import { MAX_SYNCHRONOUS_FIT_COUNT } from "@/constants/widgetLimits";
 import { createWidgetConfig } from "@/domain/widgets/widgetConfig";
 import { createFakeWidgetBridge } from "@/test/fakes/fakeWidgetBridge";
 import { renderPremiumApp, setOwnedPlan } from "@/test/helpers/premium";
 import { createAffirmations } from "@/test/helpers/records";
-import { enterText, openTab, pressButton, pressControl } from "@/test/helpers/renderApp";
+import {
+  enterText,
+  flushEffects,
+  openTab,
+  pressButton,
+  pressControl,
+} from "@/test/helpers/renderApp";
 import { launchStore } from "@/test/helpers/stores";
 import { getSlotContent } from "@/test/helpers/widgets";
 import { getSyncedContent, waitForWidgetSync } from "@/test/helpers/widgetSync";
@@ -13,9 +20,12 @@ import { getSyncedContent, waitForWidgetSync } from "@/test/helpers/widgetSync";
 const LONG_TEXT = "I can ask for help before I am at the end of my strength, and I can rest after.";
 const affirmations = createAffirmations(["Breathe", "I am safe", LONG_TEXT]);
 
-async function openBuilder(slotLabel, widgetConfigs = []) {
+async function openBuilder(slotLabel, widgetConfigs = [], data = {}) {
   const widgetBridge = createFakeWidgetBridge({ supportsLockScreen: true });
-  const services = await renderPremiumApp({ affirmations, widgetConfigs }, { widgetBridge });
+  const services = await renderPremiumApp(
+    { affirmations, widgetConfigs, ...data },
+    { widgetBridge },
+  );
   await openTab("Widgets");
   await waitForWidgetSync();
   await pressButton(`Design ${slotLabel}`);
@@ -115,6 +125,35 @@ test("the fit count follows the text size", async () => {
   await openTab("Text");
   await chooseOption("XL");
   expect(screen.getByText(/2 of your 3 affirmations fit/)).toBeOnTheScreen();
+});
+
+describe("with a source too long to measure during a render", () => {
+  const longTexts = Array(MAX_SYNCHRONOUS_FIT_COUNT).fill(LONG_TEXT);
+  const data = { affirmations: createAffirmations(["Breathe", "I am safe", ...longTexts]) };
+
+  async function pressExtraLargeSize() {
+    await openBuilder("Small", [], data);
+    await openTab("Text");
+    fireEvent.press(screen.getByRole("radio", { name: "XL" }));
+  }
+
+  test("a control responds before the fit count is known", async () => {
+    await pressExtraLargeSize();
+    expect(screen.getByRole("radio", { name: "XL" })).toBeChecked();
+    expect(screen.getByText(/Counting how many of your 152 affirmations fit/)).toBeOnTheScreen();
+  });
+
+  test("the fit count follows in a later task", async () => {
+    await pressExtraLargeSize();
+    await flushEffects();
+    expect(screen.getByText(/2 of your 152 affirmations fit/)).toBeOnTheScreen();
+  });
+
+  test("the preview then shows a text that fits", async () => {
+    await pressExtraLargeSize();
+    await flushEffects();
+    expect(screen.getByRole("img", { name: /^Preview: (Breathe|I am safe)$/ })).toBeOnTheScreen();
+  });
 });
 
 test("the Longest mode previews the longest text of the source", async () => {

@@ -111,6 +111,14 @@ describe("pinning from the collection", () => {
     expect(screen.getByRole("button", { name: "Slot 3 widget: I am safe" })).toBeOnTheScreen();
   });
 
+  test("says when it would replace another pinned affirmation", async () => {
+    const widgetConfigs = [createWidgetConfig("home-small", { affirmationId: "affirmation-0" })];
+    await openWidgets(renderAppWithData, { widgetConfigs });
+    await openTab("Collection");
+    await chooseRowAction("I am safe", "Pin to widget");
+    expect(screen.getByText("Fits in full · replaces the pinned one")).toBeOnTheScreen();
+  });
+
   test("unpins it from a slot that already pins it", async () => {
     const widgetConfigs = [createWidgetConfig("home-small", { affirmationId: "affirmation-1" })];
     await openWidgets(renderAppWithData, { widgetConfigs });
@@ -124,6 +132,26 @@ describe("premium", () => {
     await openWidgets(renderAppWithData);
     await pressButton("Slot 3, Unlock with Premium");
     expect(screen.getByRole("heading", { name: "Mornleaf Premium" })).toBeOnTheScreen();
+  });
+
+  test("a purchase from the showcase opens the Builder", async () => {
+    await openWidgets(renderAppWithData);
+    await pressButton(/^Make them yours/);
+    await pressButton(/^Buy yearly/);
+    expect(await screen.findByRole("tab", { name: "Presets" })).toBeOnTheScreen();
+  });
+
+  test("a premium user sees no showcase", async () => {
+    await openWidgets(renderPremiumApp);
+    expect(screen.queryByText("Make them yours")).toBeNull();
+  });
+
+  test("a source sheet that a lapse closed stays closed after a renewal", async () => {
+    const services = await openWidgets(renderPremiumApp);
+    await pressButton(/^Slot 2 source/);
+    await setOwnedPlan(services, "none");
+    await setOwnedPlan(services, "yearly");
+    expect(screen.queryByText("Slot 2 shows")).toBeNull();
   });
 
   test("a lapse syncs the bare surface", async () => {

@@ -1,10 +1,11 @@
-import { type ComponentType, type ReactElement, useDeferredValue, useState } from "react";
+import { type ComponentType, type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import SourceChooser from "@/components/widgets/SourceChooser";
 import { SPACING } from "@/constants/spacing";
 import { useTheme } from "@/contexts/ThemeContext";
+import type { FitReport } from "@/domain/widgets/widgetMessages";
 import type { WidgetKind } from "@/domain/widgets/widgetSlots";
 
 import type { PanelProps } from "./builderOptions";
@@ -42,6 +43,7 @@ const PANEL_NAMES: Record<WidgetKind, PanelNames> = {
 };
 
 type Props = Omit<PanelProps, "width"> & {
+  fitReport: FitReport;
   screenWidth: number;
   /** On a short screen the status scrolls with the controls instead of staying under them. */
   isStatusPinned: boolean;
@@ -49,6 +51,7 @@ type Props = Omit<PanelProps, "width"> & {
 
 /** Only the selected panel is mounted, so a moving slider redraws no thumbnail. */
 export default function BuilderPanels({
+  fitReport,
   screenWidth,
   isStatusPinned,
   ...panelProps
@@ -58,9 +61,13 @@ export default function BuilderPanels({
   const names = PANEL_NAMES[panelProps.config.kind];
   const selectedName = names.find((name) => name === chosenName) ?? names[0];
   const Panel = PANELS[selectedName];
-  // Counting what fits reads the whole source, which must not delay the preview.
-  const statusConfig = useDeferredValue(panelProps.config);
-  const status = <BuilderStatus config={statusConfig} onChange={panelProps.onChange} />;
+  const status = (
+    <BuilderStatus
+      config={panelProps.config}
+      fitReport={fitReport}
+      onChange={panelProps.onChange}
+    />
+  );
   return (
     <>
       <BuilderTabBar names={names} selectedName={selectedName} onSelect={setChosenName} />
@@ -83,7 +90,7 @@ export default function BuilderPanels({
 
 const styles = StyleSheet.create({
   scroll: { flex: 1 },
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.screen, paddingVertical: SPACING.lg },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingVertical: 14 },
   footer: {
     paddingHorizontal: SPACING.screen,
     paddingTop: 10,

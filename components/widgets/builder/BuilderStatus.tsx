@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 
 import Notice from "@/components/ui/Notice";
-import { useSlotSource } from "@/components/widgets/useSlotSource";
 import { MIN_TEXT_CONTRAST } from "@/constants/limits";
 import { getReadability } from "@/domain/widgets/readability";
 import type { WidgetConfig, WidgetConfigChanges } from "@/domain/widgets/widgetConfig";
-import { getFitReport } from "@/domain/widgets/widgetMessages";
+import type { FitReport } from "@/domain/widgets/widgetMessages";
 import { isHomeKind } from "@/domain/widgets/widgetSlots";
 
 const READABILITY_MESSAGES = {
@@ -13,11 +12,15 @@ const READABILITY_MESSAGES = {
   scrim: "The colors are softened so the text is easy to read.",
 };
 
-type Props = { config: WidgetConfig; onChange: (changes: WidgetConfigChanges) => void };
+type Props = {
+  config: WidgetConfig;
+  fitReport: FitReport;
+  onChange: (changes: WidgetConfigChanges) => void;
+};
 
 /** Says whether the text can be read, and how many of the source's affirmations fit. */
-export default function BuilderStatus({ config, onChange }: Props): ReactElement {
-  const { message, isComplete } = getFitReport(useSlotSource(config), config);
+export default function BuilderStatus({ config, fitReport, onChange }: Props): ReactElement {
+  const { message, isComplete } = fitReport;
   const tone = isComplete ? "success" : "info";
   if (!isHomeKind(config.kind)) return <Notice tone={tone} message={message} />;
 

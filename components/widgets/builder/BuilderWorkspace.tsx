@@ -1,18 +1,13 @@
 import { addHours } from "date-fns/addHours";
 import { startOfHour } from "date-fns/startOfHour";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
 import Button from "@/components/ui/Button";
-import { useSlotContents } from "@/components/widgets/useSlotContents";
-import { useSlotSource } from "@/components/widgets/useSlotSource";
 import { SPACING } from "@/constants/spacing";
 import { getReadability } from "@/domain/widgets/readability";
-import { findLongestShown } from "@/domain/widgets/slotSource";
 import { getSavedConfig, type WidgetConfigChanges } from "@/domain/widgets/widgetConfig";
-import { createWidgetDrawing } from "@/domain/widgets/widgetDrawing";
 import { isHomeKind, type WidgetSlotId } from "@/domain/widgets/widgetSlots";
-import { EMPTY_WIDGET_MESSAGE } from "@/domain/widgets/widgetSnapshot";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import type { Size } from "@/utils/geometry";
 
@@ -20,6 +15,7 @@ import type { PreviewMode } from "./builderOptions";
 import BuilderPanels from "./BuilderPanels";
 import PreviewControls from "./PreviewControls";
 import PreviewStage from "./PreviewStage";
+import { useBuilderPreview } from "./useBuilderPreview";
 import type { WidgetDrafts } from "./useWidgetDrafts";
 
 /** The share of the height that the preview may take. */
@@ -49,22 +45,13 @@ export default function BuilderWorkspace({
   const [chosenHourOffset, setHourOffset] = useState(1);
   const hourOffset = mode === "hours" ? chosenHourOffset : 0;
   const date = hourOffset === 0 ? now : startOfHour(addHours(now, hourOffset));
-
-  // The snapshot only selects each slot's text, so it may lag a frame behind a moving control.
-  const contents = useSlotContents(useDeferredValue(drafts.configs), now, hourOffset);
-  const shownId = contents.find((content) => content.slotId === slotId)?.affirmationId;
-  const source = useSlotSource(config);
-  const affirmation =
-    mode === "longest"
-      ? findLongestShown(source, config)
-      : (source.affirmations.find(({ id }) => id === shownId) ?? source.affirmations[0]);
-  const content = {
-    ...createWidgetDrawing(config, config.kind, affirmation),
-    slotId,
-    isLocked: false,
-    affirmationId: affirmation?.id ?? null,
-    accessibilityLabel: affirmation?.text ?? EMPTY_WIDGET_MESSAGE,
-  };
+  const { affirmation, content, contents, fitReport } = useBuilderPreview({
+    config,
+    configs: drafts.configs,
+    now,
+    hourOffset,
+    showsLongest: mode === "longest",
+  });
 
   const isHome = isHomeKind(config.kind);
   const isStatusPinned = size.height >= MIN_HEIGHT_FOR_PINNED_STATUS;
@@ -117,6 +104,7 @@ export default function BuilderWorkspace({
       <BuilderPanels
         config={config}
         affirmation={affirmation}
+        fitReport={fitReport}
         screenWidth={size.width}
         isStatusPinned={isStatusPinned}
         onChange={changeConfig}

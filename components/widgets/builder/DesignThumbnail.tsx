@@ -41,7 +41,7 @@ type Props = {
   action?: ReactNode;
 };
 
-/** One choice in a `ThumbnailGrid`: the widget as it would look with `design`. */
+/** One choice of `DesignChoices`: the widget as it would look with `design`. */
 export default function DesignThumbnail({
   label,
   design,
@@ -81,7 +81,7 @@ export default function DesignThumbnail({
         <AppText
           aria-hidden
           variant={isSelected ? "captionStrong" : "caption"}
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
           style={styles.label}
         >
@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingTop: 2,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: "center" },
 });

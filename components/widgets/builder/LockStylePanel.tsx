@@ -5,32 +5,19 @@ import { LOCK_STYLE_LABELS, SLOT_LABELS } from "@/constants/widgetLabels";
 import { getLockStyles } from "@/domain/widgets/lockLayouts";
 
 import type { PanelProps } from "./builderOptions";
-import DesignThumbnail from "./DesignThumbnail";
-import ThumbnailGrid from "./ThumbnailGrid";
+import DesignChoices from "./DesignChoices";
 
-export default function LockStylePanel({
-  config,
-  affirmation,
-  width,
-  onChange,
-}: PanelProps): ReactElement {
+export default function LockStylePanel(props: PanelProps): ReactElement {
+  const { id, kind } = props.config;
+  const choices = getLockStyles(kind).map((lockStyle) => ({
+    id: lockStyle,
+    name: LOCK_STYLE_LABELS[lockStyle],
+    design: { lockStyle },
+  }));
   return (
     <>
-      <ThumbnailGrid label={`${SLOT_LABELS[config.id]} style`}>
-        {getLockStyles(config.kind).map((lockStyle) => (
-          <DesignThumbnail
-            key={lockStyle}
-            label={LOCK_STYLE_LABELS[lockStyle]}
-            design={{ ...config, lockStyle }}
-            kind={config.kind}
-            affirmation={affirmation}
-            gridWidth={width}
-            isSelected={lockStyle === config.lockStyle}
-            onPress={() => onChange({ lockStyle })}
-          />
-        ))}
-      </ThumbnailGrid>
-      {config.kind === "lock-inline" && (
+      <DesignChoices label={`${SLOT_LABELS[id]} style`} choices={choices} {...props} />
+      {kind === "lock-inline" && (
         <AppText variant="detail" color="secondaryText">
           Your iPhone draws this line in its own font, beside the date.
         </AppText>

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import GradientFill from "@/components/ui/GradientFill";
 import LabeledSection from "@/components/ui/LabeledSection";
@@ -19,25 +19,24 @@ export default function PaletteChoices({ selectedColors, isSolid, onSelect }: Pr
     <LabeledSection label="Palette">
       <ScrollView
         horizontal
-        role="radiogroup"
-        aria-label="Palette"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={styles.strip}
-        contentContainerStyle={styles.content}
       >
-        {Object.values(WIDGET_PALETTES).map(({ name, colors }) => (
-          <Swatch
-            key={name}
-            label={name}
-            color={colors[0]}
-            isSelected={colors.join() === selectedColors.join()}
-            onPress={() => onSelect(colors)}
-            style={styles.swatch}
-          >
-            {!isSolid && <GradientFill colors={colors} direction="diagonal" />}
-          </Swatch>
-        ))}
+        <View role="radiogroup" aria-label="Palette" style={styles.content}>
+          {Object.values(WIDGET_PALETTES).map(({ name, colors }) => (
+            <Swatch
+              key={name}
+              label={name}
+              color={colors[0]}
+              isSelected={colors.join() === selectedColors.join()}
+              onPress={() => onSelect(colors)}
+              style={styles.swatch}
+            >
+              {!isSolid && <GradientFill colors={colors} direction="diagonal" />}
+            </Swatch>
+          ))}
+        </View>
       </ScrollView>
     </LabeledSection>
   );
@@ -45,6 +44,6 @@ export default function PaletteChoices({ selectedColors, isSolid, onSelect }: Pr
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -SPACING.screen },
-  content: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
+  content: { flexDirection: "row", gap: SPACING.xs, paddingHorizontal: SPACING.lg },
   swatch: { width: 52, height: 52 },
 });

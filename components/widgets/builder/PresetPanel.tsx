@@ -1,20 +1,13 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 
 import IconButton from "@/components/ui/IconButton";
 import { useAppStore } from "@/contexts/StoreContext";
-import { isSameDesign } from "@/domain/widgets/widgetDesign";
 import { WIDGET_PRESETS, type WidgetPreset } from "@/domain/widgets/widgetPresets";
 
 import type { PanelProps } from "./builderOptions";
-import DesignThumbnail from "./DesignThumbnail";
-import ThumbnailGrid from "./ThumbnailGrid";
+import DesignChoices from "./DesignChoices";
 
-export default function PresetPanel({
-  config,
-  affirmation,
-  width,
-  onChange,
-}: PanelProps): ReactElement {
+export default function PresetPanel(props: PanelProps): ReactElement {
   const savedPresets = useAppStore((state) => state.widgetPresets);
   const deleteWidgetPreset = useAppStore((state) => state.deleteWidgetPreset);
   const requestConfirmation = useAppStore((state) => state.requestConfirmation);
@@ -29,42 +22,23 @@ export default function PresetPanel({
     if (isConfirmed) await deleteWidgetPreset(id);
   }
 
-  function renderPreset({ id, name, design }: WidgetPreset, action?: ReactNode): ReactElement {
-    return (
-      <DesignThumbnail
-        key={id}
-        label={name}
-        design={design}
-        kind={config.kind}
-        affirmation={affirmation}
-        gridWidth={width}
-        isSelected={isSameDesign(design, config)}
-        onPress={() => onChange(design)}
-        action={action}
+  const savedChoices = savedPresets.map((preset) => ({
+    ...preset,
+    action: (
+      <IconButton
+        icon="trash-outline"
+        label={`Delete ${preset.name}`}
+        color="iconColor"
+        onPress={() => void confirmDeletion(preset)}
       />
-    );
-  }
-
+    ),
+  }));
   return (
     <>
-      {savedPresets.length > 0 && (
-        <ThumbnailGrid label="Your presets">
-          {savedPresets.map((preset) =>
-            renderPreset(
-              preset,
-              <IconButton
-                icon="trash-outline"
-                label={`Delete ${preset.name}`}
-                color="iconColor"
-                onPress={() => void confirmDeletion(preset)}
-              />,
-            ),
-          )}
-        </ThumbnailGrid>
+      {savedChoices.length > 0 && (
+        <DesignChoices label="Your presets" choices={savedChoices} {...props} />
       )}
-      <ThumbnailGrid label="Ready to use">
-        {WIDGET_PRESETS.map((preset) => renderPreset(preset))}
-      </ThumbnailGrid>
+      <DesignChoices label="Ready to use" choices={WIDGET_PRESETS} {...props} />
     </>
   );
 }

@@ -123,6 +123,14 @@ describe("capped pools", () => {
     expect(laterSnapshot).toEqual(createSnapshot({ affirmations }));
   });
 
+  test("a pool of ordinary sentences holds three days of rotation", () => {
+    const items = Array.from({ length: 100 }, (_, index) => ({
+      id: String(index).padStart(36, "0"),
+      text: "I can move slowly and still arrive where I need to be.",
+    }));
+    expect(getSmallPoolTexts(items, {})).toHaveLength(72);
+  });
+
   test("a daily sync shows all 480 affirmations in 20 days", () => {
     const shownIds = new Set();
     for (let day = 0; day < 20; day += 1) {

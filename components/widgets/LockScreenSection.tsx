@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import GradientFill from "@/components/ui/GradientFill";
 import Icon from "@/components/ui/Icon";
 import LabeledSection from "@/components/ui/LabeledSection";
+import Notice from "@/components/ui/Notice";
 import Row from "@/components/ui/Row";
 import RowGroup from "@/components/ui/RowGroup";
 import { RADII, SPACING } from "@/constants/spacing";
@@ -46,6 +47,16 @@ export default function LockScreenSection({
     else navigation.navigate("Paywall");
   }
 
+  const smallContents = contents.filter(({ slotId }) => SMALL_LOCK_SLOT_IDS.includes(slotId));
+  const hasRepeatedText = smallContents.some(
+    ({ slotId, affirmationId }) =>
+      affirmationId !== null &&
+      affirmationId !== getConfig(slotId)?.affirmationId &&
+      smallContents.some(
+        (other) => other.slotId !== slotId && other.affirmationId === affirmationId,
+      ),
+  );
+
   function renderSlotRow(slotId: WidgetSlotId): ReactElement {
     const config = getConfig(slotId);
     return config ? (
@@ -78,6 +89,9 @@ export default function LockScreenSection({
           onPressSlot={openSlot}
         />
       </View>
+      {hasRepeatedText && (
+        <Notice message="Some slots show the same words. Give them more short affirmations, such as “I am safe”, and each shows its own." />
+      )}
       <RowGroup>{LOCK_SLOT_IDS.map(renderSlotRow)}</RowGroup>
     </LabeledSection>
   );

@@ -62,6 +62,8 @@ test("widgets tab when empty, syncing and failed", async ({ page }) => {
 test("widgets with extreme content", async ({ page }) => {
   await openWidgets(page, { data: "extreme" });
   await captureScreen(page, "widgets-extreme");
+  await scrollToTop(getControl(page, "heading", "Lock Screen"));
+  await captureScreen(page, "widgets-repeated-slots");
   await pressButton(page, "Design Small");
   await captureScreen(page, "builder-extreme");
   await pressButton(page, "Back");

@@ -97,6 +97,19 @@ describe("sources", () => {
   });
 });
 
+describe("the notice about repeating small slots", () => {
+  test("shows with too few short affirmations", async () => {
+    await openWidgets(renderPremiumApp);
+    expect(screen.getByText(/^Some slots show the same words/)).toBeOnTheScreen();
+  });
+
+  test("is absent with four short affirmations", async () => {
+    const shortAffirmations = createAffirmations(["One", "Two", "Three", "Four"]);
+    await openWidgets(renderPremiumApp, { affirmations: shortAffirmations });
+    expect(screen.queryByText(/^Some slots show the same words/)).toBeNull();
+  });
+});
+
 describe("pinning from the collection", () => {
   async function chooseTarget(name) {
     await openTab("Collection");

@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingTop: 2,
   },
-  label: { flexShrink: 1, textAlign: "center" },
+  label: { flexShrink: 1, minWidth: 0, textAlign: "center" },
 });

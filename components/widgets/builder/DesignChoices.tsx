@@ -13,7 +13,7 @@ interface DesignChoice {
   name: string;
   /** The fields that the choice sets. */
   design: Partial<WidgetDesign>;
-  /** Shown beside the caption. */
+  /** Shown under the caption. */
   action?: ReactNode;
 }
 

@@ -37,7 +37,7 @@ type Props = {
   gridWidth: number;
   isSelected: boolean;
   onPress: () => void;
-  /** Shown beside the caption. */
+  /** Shown under the caption. */
   action?: ReactNode;
 };
 
@@ -77,29 +77,21 @@ export default function DesignThumbnail({
           <WidgetView drawing={drawing} scale={scale} cornerRadius={0} />
         )}
       </Swatch>
-      <View style={styles.caption}>
-        <AppText
-          aria-hidden
-          variant={isSelected ? "captionStrong" : "caption"}
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-          style={styles.label}
-        >
-          {label}
-        </AppText>
-        {action}
-      </View>
+      <AppText
+        aria-hidden
+        variant={isSelected ? "captionStrong" : "caption"}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        style={styles.caption}
+      >
+        {label}
+      </AppText>
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  caption: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: SPACING.xs,
-    paddingTop: 2,
-  },
-  label: { flexShrink: 1, minWidth: 0, textAlign: "center" },
+  caption: { paddingTop: 2, textAlign: "center" },
+  action: { alignItems: "center", marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
 });

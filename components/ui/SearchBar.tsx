@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 
 import { FONT_FAMILIES } from "@/constants/fonts";
 import { RADII, SIZES, SPACING } from "@/constants/spacing";
-import { MAX_FONT_SCALE } from "@/constants/typography";
+import { MAX_CHROME_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
 
 import Icon from "./Icon";
@@ -32,7 +32,7 @@ export default function SearchBar({ label, query, onChangeQuery }: Props): React
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
         style={[styles.input, { color: colors.primaryText }]}
       />
       {query !== "" && (

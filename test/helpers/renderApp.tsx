@@ -29,6 +29,8 @@ export async function renderApp(services) {
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
       <App services={services} />
     </SafeAreaProvider>,
+    // A string outside a Text throws on a phone, but not in a browser or by default in Jest.
+    { unstable_validateStringsRenderedWithinText: true },
   );
   await flushEffects();
   await flushEffects();

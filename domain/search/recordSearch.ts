@@ -1,4 +1,9 @@
-import { createSearchIndex, findMatchingIndexes, type SearchIndex } from "./searchIndex";
+import {
+  createSearchIndex,
+  findMatchingIndexes,
+  narrowMatchingIndexes,
+  type SearchIndex,
+} from "./searchIndex";
 import { getQueryKey } from "./searchKey";
 
 /** No query key contains a line break, so a match never spans two fields. */
@@ -22,6 +27,7 @@ export function createRecordSearch<Item extends { id: string }>(
 ): RecordSearch<Item> {
   const cacheById = new Map<string, { fields: readonly string[]; key: string }>();
   const indexesByRecords = new WeakMap<readonly Item[], SearchIndex>();
+  const lastResults = new WeakMap<readonly Item[], { queryKey: string; indexes: number[] }>();
 
   function findCachedKey(record: Item): string | undefined {
     const cached = cacheById.get(record.id);
@@ -49,8 +55,17 @@ export function createRecordSearch<Item extends { id: string }>(
 
   return {
     findMatches(records, query) {
-      if (getQueryKey(query) === "") return records;
-      return findMatchingIndexes(getSearchIndex(records), query).map((index) => records[index]!);
+      const queryKey = getQueryKey(query);
+      if (queryKey === "") return records;
+      const searchIndex = getSearchIndex(records);
+      const lastResult = lastResults.get(records);
+      // A query that contains the last one can match only records that the last one matched.
+      const indexes =
+        lastResult && queryKey.includes(lastResult.queryKey)
+          ? narrowMatchingIndexes(searchIndex, query, lastResult.indexes)
+          : findMatchingIndexes(searchIndex, query);
+      lastResults.set(records, { queryKey, indexes });
+      return indexes.map((index) => records[index]!);
     },
 
     findEqualRecords(records, query) {

@@ -16,3 +16,13 @@ export function findMatchingIndexes(searchIndex: SearchIndex, query: string): nu
   }
   return matchingIndexes;
 }
+
+/** Like `findMatchingIndexes`, but reads only `candidateIndexes`, such as an earlier result. */
+export function narrowMatchingIndexes(
+  searchIndex: SearchIndex,
+  query: string,
+  candidateIndexes: readonly number[],
+): number[] {
+  const queryKey = getQueryKey(query);
+  return candidateIndexes.filter((index) => searchIndex[index]!.includes(queryKey));
+}

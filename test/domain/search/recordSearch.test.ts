@@ -1,3 +1,5 @@
+import fc from "fast-check";
+
 import { changeAffirmations } from "@/domain/collection/affirmation";
 import { createRecordSearch } from "@/domain/search/recordSearch";
 import { createSearchIndex } from "@/domain/search/searchIndex";
@@ -60,4 +62,23 @@ test.each([
   const search = createRecordSearch(({ title, body }) => [title, body]);
   const records = [{ id: "entry", title: "A title", body: "Body text" }];
   expect(search.findMatches(records, query)).toHaveLength(expectedCount);
+});
+
+test("a query after any earlier queries gives the result of a new search", () => {
+  const text = fc.string({
+    unit: fc.constantFrom("a", "b", " ", "é", "ß", "か", "\u3099"),
+    maxLength: 5,
+  });
+  fc.assert(
+    fc.property(fc.array(text), fc.array(text), (texts, queries) => {
+      const records = texts.map((value, index) => ({ id: String(index), value }));
+      const createSearch = () => createRecordSearch(({ value }) => [value]);
+      const usedSearch = createSearch();
+      for (const query of queries) {
+        expect(usedSearch.findMatches(records, query)).toEqual(
+          createSearch().findMatches(records, query),
+        );
+      }
+    }),
+  );
 });

@@ -29,6 +29,9 @@ export default function CollectionBrowser(): ReactElement {
   const rowActions = useRowActions(selection.toggleId);
   const isSelecting = selection.selectedIds !== null;
 
+  // A search without a result has its own button for adding.
+  const offersQuery = filter.query.trim() !== "" && filter.visibleAffirmations.length === 0;
+
   const [headerSize, handleHeaderLayout] = useElementSize();
   const [titleSize, handleTitleLayout] = useElementSize();
   const collapsibleHeight = isSelecting || !titleSize ? 0 : titleSize.height - SPACING.sm;
@@ -65,12 +68,13 @@ export default function CollectionBrowser(): ReactElement {
           onScroll={handleScroll}
         />
       )}
-      {isSelecting ? (
+      {isSelecting && (
         <SelectionBar
           affirmations={selection.selectedAffirmations}
           onFinish={selection.endSelection}
         />
-      ) : (
+      )}
+      {!isSelecting && !offersQuery && (
         <FloatingButton icon="add" label="Add affirmation" onPress={openEditor} />
       )}
       <RowSheet rowActions={rowActions} />

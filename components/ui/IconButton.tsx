@@ -8,6 +8,9 @@ import { useTheme } from "@/contexts/ThemeContext";
 import Icon, { type IconName } from "./Icon";
 import Touchable from "./Touchable";
 
+const ICON_SIZE = 22;
+const ICON_RATIO = 0.6;
+
 type Props = {
   icon: IconName;
   label: string;
@@ -34,6 +37,7 @@ export default function IconButton({
       label={label}
       onPress={() => onPress()}
       disabled={isDisabled}
+      hitSlop={Math.max(0, (SIZES.touchTarget - size) / 2)}
       style={[
         styles.button,
         { width: size, height: size },
@@ -42,7 +46,7 @@ export default function IconButton({
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon name={icon} color={color} />
+      <Icon name={icon} size={Math.min(ICON_SIZE, size * ICON_RATIO)} color={color} />
     </Touchable>
   );
 }

@@ -35,7 +35,8 @@ test("no screen makes a request beyond the app's own assets", async ({ page, bas
   page.on("websocket", (socket) => unexpectedUrls.push(socket.url()));
   await page.route("**", (route) => {
     const url = new URL(route.request().url());
-    const isOwnAsset = url.origin === baseURL && /^\/($|favicon\.ico$|_expo\/|assets\/)/.test(url.pathname);
+    const isOwnAsset =
+      url.origin === baseURL && /^\/($|favicon\.ico$|_expo\/|assets\/)/.test(url.pathname);
     if (isOwnAsset && route.request().method() === "GET") return route.continue();
     unexpectedUrls.push(url.href);
     return route.abort();

@@ -109,6 +109,8 @@ test("500 categories", async ({ page }) => {
   await pressButton(page, "Add 500 affirmations");
   await page.getByText("Added 500 affirmations").waitFor();
   await page.getByText("Added 500 affirmations").waitFor({ state: "hidden" });
+  // The list has scrolled to the new rows. Pressing its tab again returns to the header.
+  await openTab(page, "Collection");
   await pressButton(page, "Categories");
   await getControl(page, "button", "Show more categories").scrollIntoViewIfNeeded();
   await captureScreen(page, "categories-many");

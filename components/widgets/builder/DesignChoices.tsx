@@ -13,7 +13,7 @@ interface DesignChoice {
   name: string;
   /** The fields that the choice sets. */
   design: Partial<WidgetDesign>;
-  /** Shown under the caption. */
+  /** Shown over the top right corner. */
   action?: ReactNode;
 }
 

@@ -37,7 +37,7 @@ type Props = {
   gridWidth: number;
   isSelected: boolean;
   onPress: () => void;
-  /** Shown under the caption. */
+  /** Shown over the top right corner. */
   action?: ReactNode;
 };
 
@@ -93,5 +93,5 @@ export default function DesignThumbnail({
 
 const styles = StyleSheet.create({
   caption: { paddingTop: 2, textAlign: "center" },
-  action: { alignItems: "center", marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
+  action: { position: "absolute", top: -SPACING.xs, right: -SPACING.xs },
 });

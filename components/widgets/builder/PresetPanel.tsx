@@ -26,9 +26,10 @@ export default function PresetPanel(props: PanelProps): ReactElement {
     ...preset,
     action: (
       <IconButton
-        icon="trash-outline"
+        icon="close"
         label={`Delete ${preset.name}`}
-        color="iconColor"
+        variant="raised"
+        size={28}
         onPress={() => void confirmDeletion(preset)}
       />
     ),

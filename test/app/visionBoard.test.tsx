@@ -12,7 +12,13 @@ import {
   tapBoard,
 } from "@/test/helpers/boardScreen";
 import { createAffirmations } from "@/test/helpers/records";
-import { enterText, openTab, pressButton, pressControl, renderAppWithData } from "@/test/helpers/renderApp";
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+  renderAppWithData,
+} from "@/test/helpers/renderApp";
 
 describe("boards", () => {
   async function submitNewBoard(name, visionBoards = []) {
@@ -31,7 +37,10 @@ describe("boards", () => {
 
   test("stores a second board after the first", async () => {
     const services = await submitNewBoard("Home", [createBoard()]);
-    expect((await getStoredBoards(services)).map(({ name }) => name)).toEqual(["This year", "Home"]);
+    expect((await getStoredBoards(services)).map(({ name }) => name)).toEqual([
+      "This year",
+      "Home",
+    ]);
   });
 
   test("refuses a blank name", async () => {
@@ -63,7 +72,10 @@ describe("boards", () => {
   test("shares the board as an image", async () => {
     const services = await renderBoard([{}]);
     await pressButton("Share board");
-    expect(services.shareSheet.shareFile).toHaveBeenCalledWith("file:///cache/capture.png", "image/png");
+    expect(services.shareSheet.shareFile).toHaveBeenCalledWith(
+      "file:///cache/capture.png",
+      "image/png",
+    );
   });
 });
 

@@ -26,7 +26,11 @@ describe("visionBoardSchema", () => {
 
 describe("compareVisionBoards", () => {
   test("orders by createdAt, whatever updatedAt is", () => {
-    const older = createBoard([], { id: "b", createdAt: "2026-01-01T00:00:00Z", updatedAt: "2027-06-01T00:00:00Z" });
+    const older = createBoard([], {
+      id: "b",
+      createdAt: "2026-01-01T00:00:00Z",
+      updatedAt: "2027-06-01T00:00:00Z",
+    });
     const newer = createBoard([], { id: "a", createdAt: "2026-02-01T00:00:00Z" });
     expect([newer, older].sort(compareVisionBoards)).toEqual([older, newer]);
   });

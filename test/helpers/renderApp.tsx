@@ -4,7 +4,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import App from "@/app/App";
 
-import { findUnlabeledPressables } from "./accessibilityAudit";
+import { findStringsOutsideText, findUnlabeledPressables } from "./screenAudit";
 import { createServicesWithData } from "./stores";
 
 const PHONE_METRICS = {
@@ -29,8 +29,6 @@ export async function renderApp(services) {
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
       <App services={services} />
     </SafeAreaProvider>,
-    // A string outside a Text throws on a phone, but not in a browser or by default in Jest.
-    { unstable_validateStringsRenderedWithinText: true },
   );
   await flushEffects();
   await flushEffects();
@@ -47,11 +45,12 @@ export async function restartApp(services) {
   await renderApp(services);
 }
 
-/** Also fails if the resulting screen has a pressable without a role and a label. */
+/** Also fails if the resulting screen has an unlabeled pressable or a string outside a Text. */
 export async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
   await flushEffects();
   expect(findUnlabeledPressables()).toEqual([]);
+  expect(findStringsOutsideText()).toEqual([]);
 }
 
 export function pressButton(name) {

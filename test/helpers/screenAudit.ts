@@ -16,3 +16,11 @@ export function findUnlabeledPressables() {
     .filter((element) => !hasRoleAndLabel(element) && !isHiddenFromAccessibility(element))
     .map((element) => `${element.type}: ${Object.keys(element.props).join(", ")}`);
 }
+
+/** Such a string is an error on a phone, but not in a browser or in the test renderer. */
+export function findStringsOutsideText(node = screen.toJSON()) {
+  if (typeof node === "string") return [node];
+  if (node === null || node.type === "Text") return [];
+  const children = Array.isArray(node) ? node : (node.children ?? []);
+  return children.flatMap((child) => findStringsOutsideText(child));
+}

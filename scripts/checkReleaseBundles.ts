@@ -29,8 +29,17 @@ const platformArguments = PLATFORMS.flatMap((platform) => ["--platform", platfor
 const bytecodeArguments =
   process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
 execFileSync(
-  "npx",
-  ["expo", "export", "--source-maps", ...platformArguments, ...bytecodeArguments],
+  "npm",
+  [
+    "run",
+    "-s",
+    "expo:offline",
+    "--",
+    "export",
+    "--source-maps",
+    ...platformArguments,
+    ...bytecodeArguments,
+  ],
   { stdio: "inherit" },
 );
 PLATFORMS.forEach(checkBundle);

@@ -20,6 +20,7 @@ import { formatCount, formatNumber } from "@/utils/text";
 interface Status {
   message: string;
   isError: boolean;
+  isPending?: boolean;
 }
 
 function formatExcess(subject: string, excessLength: number): string {
@@ -39,7 +40,9 @@ function getErrorMessage(editor: DraftEditor, bodyLength: number): string | null
 function getStorageStatus(editor: DraftEditor, hasWriteError: boolean): Status | null {
   if (!editor.hasChanges && !editor.hasSavedEntry) return null;
   if (hasWriteError) return { message: "Not saved yet. Your text is still here.", isError: true };
-  if (editor.isSaving) return { message: "Saving…", isError: false };
+  if (editor.isSaving || (editor.hasChanges && !editor.isDraftStored)) {
+    return { message: "Saving…", isError: false, isPending: true };
+  }
   if (editor.hasChanges) return { message: "Draft kept", isError: false };
   // An entry whose text was cleared has no draft, and is unchanged in the journal.
   return editor.canSave ? { message: "In your journal", isError: false } : null;
@@ -60,7 +63,7 @@ export default function DraftStatus({ editor }: Props): ReactElement {
   const color = status?.isError ? "errorColor" : "secondaryText";
   return (
     <View style={styles.status}>
-      {status && (
+      {status && !status.isPending && (
         <Icon name={status.isError ? "alert-circle" : "checkmark"} size={16} color={color} />
       )}
       <AppText

@@ -1,6 +1,6 @@
 import { expect, test } from "@playwright/test";
 
-import { dragBy, openTab, pressButton } from "@/e2e/helpers/app";
+import { dragBy, openTab, pressButton, reloadApp } from "@/e2e/helpers/app";
 import { choosePhotos, getTile, openBoard } from "@/e2e/helpers/boards";
 
 /** A gesture starts after a few points, which the tile does not follow. */
@@ -41,7 +41,7 @@ test("a pointer drag moves a tile, and the position persists after a reload", as
   const start = await measureElement(tile);
   await dragBy(page, tile, 70, -90);
   await waitForSave(page);
-  await page.reload();
+  await reloadApp(page);
   await openTab(page, "Practice");
   await pressButton(page, /^This year/);
   const end = await measureElement(tile);
@@ -134,7 +134,7 @@ test("a picked photo is drawn after a reload", async ({ page }) => {
   await openBoard(page, "Home");
   await choosePhotos(page, "assets/images/icon.png");
   await waitForSave(page);
-  await page.reload();
+  await reloadApp(page);
   await openTab(page, "Practice");
   await pressButton(page, /^Home/);
   await expect(getTile(page, "Photo 4").locator("img")).toHaveJSProperty("naturalWidth", 1024);

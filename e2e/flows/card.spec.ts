@@ -1,6 +1,6 @@
 import { expect, test } from "@playwright/test";
 
-import { dragBy, getControl, openApp, pressButton } from "@/e2e/helpers/app";
+import { dragBy, getControl, openApp, pressButton, reloadApp } from "@/e2e/helpers/app";
 
 function getCard(page, position) {
   return getControl(page, "button", new RegExp(` ${position} of 24$`));
@@ -23,7 +23,7 @@ test("the card style persists after a reload", async ({ page }) => {
   await pressButton(page, "Customize");
   await getControl(page, "radio", "Night").click();
   await pressButton(page, "Done");
-  await page.reload();
+  await reloadApp(page);
   await pressButton(page, "Customize");
   await expect(getControl(page, "radio", "Night")).toBeChecked();
 });

@@ -7,6 +7,7 @@ test("typed text is a draft after a reload with the editor open", async ({ page 
   await openTab(page, "Journal");
   await pressButton(page, "New entry");
   await getControl(page, "textbox", "Entry").pressSequentially("Every word counts");
+  await page.getByText("Draft kept").waitFor();
   await page.reload();
   await openTab(page, "Journal");
   await expect(getControl(page, "button", "Draft, Every word counts")).toBeVisible();

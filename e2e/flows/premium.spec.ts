@@ -1,6 +1,6 @@
 import { expect, test } from "@playwright/test";
 
-import { getControl, openApp, pressButton } from "@/e2e/helpers/app";
+import { getControl, openApp, pressButton, reloadApp } from "@/e2e/helpers/app";
 
 async function openPaywall(page, settings) {
   await openApp(page, { billingDelayMs: "0", ...settings });
@@ -12,7 +12,7 @@ test("keeps a purchase after a reload", async ({ page }) => {
   await openPaywall(page);
   await pressButton(page, /^Buy yearly/);
   await page.getByText("Premium · Yearly").waitFor();
-  await page.reload();
+  await reloadApp(page);
   await pressButton(page, "Settings");
   await expect(page.getByText("Premium · Yearly")).toBeVisible();
 });

@@ -1,5 +1,6 @@
 /** Monday of day 11, as in the sample data's daily card. */
 const START_TIME = new Date("2027-01-11T09:41:00Z");
+const WRITE_DURATION_MS = 1000;
 
 /** `settings` holds `data`, a data set name, and any options of dev/devSettings.ts. */
 export async function openApp(page, settings = {}) {
@@ -10,6 +11,12 @@ export async function openApp(page, settings = {}) {
   }, START_TIME.getTime());
   await page.goto(`/?${new URLSearchParams({ data: "sample", ...settings })}`);
   await page.getByRole("button").first().waitFor();
+}
+
+/** Reloads after a pause, because a write that is still in flight has no visible state to await. */
+export async function reloadApp(page) {
+  await page.waitForTimeout(WRITE_DURATION_MS);
+  await page.reload();
 }
 
 export function setDevSettings(page, settings) {

@@ -6,6 +6,7 @@ import { createJournalEntry, KINDER_VOICE_LOCATIONS } from "@/test/helpers/journ
 import { createAffirmations } from "@/test/helpers/records";
 import {
   enterText,
+  flushEffects,
   openTab,
   pressButton,
   pressControl,
@@ -191,6 +192,20 @@ describe("drafts", () => {
     await restartApp({ ...services, keyValueStorage });
     await openTab("Journal");
     expect(queryRow("Draft, Half a thought")).toBeOnTheScreen();
+  });
+
+  test("reports the draft as kept only after its write has finished", async () => {
+    const { keyValueStorage } = await typeNewEntry("One");
+    let finishWrite;
+    jest
+      .spyOn(keyValueStorage, "multiSet")
+      .mockReturnValueOnce(new Promise((resolve) => (finishWrite = resolve)));
+    await enterText("Entry", "One more");
+    await flushEffects(5000);
+    expect(screen.getByText("Saving…")).toBeOnTheScreen();
+
+    finishWrite();
+    expect(await screen.findByText("Draft kept")).toBeOnTheScreen();
   });
 
   test("removes the draft on Save", async () => {

@@ -5,7 +5,7 @@ import { clampNumber } from "@/utils/numbers";
 import { findBottomLimit, findTopLimit, type PhraseBox } from "./phraseBox";
 
 const FALLBACK_STEP_COUNT = 4;
-const SWAP_CANDIDATE_COUNT = 3;
+const SWAP_CANDIDATE_COUNT = 8;
 
 /** Returns the position nearest to `position` at which a box of `size` may rest. */
 export function clampToStage(position: Point, size: Size, stageSize: Size): Point {

@@ -11,6 +11,8 @@ export interface Confirmation {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Disables the confirm button for this long, so that a double tap cannot confirm. */
+  confirmDelayMs?: number;
   /** A third choice. The confirmation resolves to false after `onPress` has been called. */
   secondaryAction?: { label: string; onPress: () => void };
 }

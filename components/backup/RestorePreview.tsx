@@ -25,6 +25,9 @@ import { CONTENT_ROWS } from "./contentRows";
 
 const DATE_OPTIONS: Intl.DateTimeFormatOptions = { year: "numeric", month: "long", day: "numeric" };
 
+/** On a small phone the dialog's confirm button opens next to the Replace button. */
+const DOUBLE_TAP_INTERVAL_MS = 600;
+
 type Props = {
   backup: Backup;
   fileName: string;
@@ -57,6 +60,7 @@ export default function RestorePreview({
       message: describeReplacement(replacedCounts, backup, missingEntryCount),
       confirmLabel: "Remove and replace",
       isDestructive: true,
+      confirmDelayMs: DOUBLE_TAP_INTERVAL_MS,
     });
     if (isConfirmed) onRestore("replace");
   }

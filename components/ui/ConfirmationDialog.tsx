@@ -1,6 +1,7 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 
 import { useAppStore } from "@/contexts/StoreContext";
+import type { Confirmation } from "@/state/feedbackSlice";
 
 import Button from "./Button";
 import Dialog from "./Dialog";
@@ -9,6 +10,17 @@ import Dialog from "./Dialog";
 export default function ConfirmationDialog(): ReactElement | null {
   const confirmation = useAppStore((state) => state.confirmation);
   const answerConfirmation = useAppStore((state) => state.answerConfirmation);
+  const [enabledConfirmation, setEnabledConfirmation] = useState<Confirmation | null>(null);
+
+  useEffect(() => {
+    if (!confirmation?.confirmDelayMs) return;
+    const timeoutId = setTimeout(
+      () => setEnabledConfirmation(confirmation),
+      confirmation.confirmDelayMs,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [confirmation]);
+
   if (!confirmation) return null;
   const {
     title,
@@ -23,6 +35,7 @@ export default function ConfirmationDialog(): ReactElement | null {
       <Button
         label={confirmLabel}
         variant={isDestructive ? "destructive" : "primary"}
+        isDisabled={Boolean(confirmation.confirmDelayMs) && enabledConfirmation !== confirmation}
         onPress={() => answerConfirmation(true)}
       />
       {secondaryAction && (

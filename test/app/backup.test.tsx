@@ -145,9 +145,18 @@ describe("restore", () => {
     expect(screen.getByText(/^This can’t be undone/)).toBeOnTheScreen();
   });
 
+  it("writes nothing when the second tap of a double tap reaches the confirm button", async () => {
+    const services = await renderPreview();
+    await pressButton("Replace");
+    await pressButton("Remove and replace");
+    await flushEffects(1000);
+    expect(services.keyValueStorage.writtenKeys).toEqual([]);
+  });
+
   it("replaces the journal after the second confirmation", async () => {
     await renderPreview();
     await pressButton("Replace");
+    await flushEffects(1000);
     await pressButton("Remove and replace");
     await pressButton("Go to Today");
     await openTab("Journal");
